@@ -1,0 +1,100 @@
+// Expo transpiles only this file; tsx compiles the TypeScript modules that it imports.
+import 'tsx/cjs';
+
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import path from 'node:path';
+
+import { ANDROID_PERMISSIONS, BLOCKED_ANDROID_PERMISSIONS } from './config/androidPermissions';
+import { readBuildSettings } from './config/buildSettings';
+import { PRIVACY_MANIFEST } from './config/privacyManifest';
+import ar from './locales/ar.json';
+import en from './locales/en.json';
+import { version } from './package.json';
+import { MARK } from './src/constants/mark';
+
+const APPLICATION_ID = 'com.mustahaq.app';
+const GOOGLE_SK_AD_NETWORK_ID = 'cstr6suwn9.skadnetwork';
+const BACKGROUND_COLORS = { light: '#F6F4EE', dark: '#0B1514' };
+
+export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  const { adAppIds, adBannerUnitIds, termsUrl, privacyUrl } = readBuildSettings();
+
+  // Expo resolves paths against the project root, which is dev/ under `npm run dev`.
+  const resolvePath = (repositoryPath: string): string =>
+    `${path.relative(projectRoot, __dirname) || '.'}/${repositoryPath}`;
+
+  return {
+    name: en.ios.CFBundleDisplayName,
+    slug: 'mustahaq',
+    version,
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: resolvePath('assets/icon.png'),
+    locales: { en, ar },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: false,
+      config: { usesNonExemptEncryption: false },
+      privacyManifests: PRIVACY_MANIFEST,
+    },
+    android: {
+      package: APPLICATION_ID,
+      allowBackup: false,
+      permissions: ANDROID_PERMISSIONS,
+      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+      adaptiveIcon: {
+        foregroundImage: resolvePath('assets/adaptive-icon-foreground.png'),
+        monochromeImage: resolvePath('assets/adaptive-icon-monochrome.png'),
+        backgroundColor: MARK.backgroundColor,
+      },
+    },
+    web: { favicon: resolvePath('assets/favicon.png') },
+    plugins: [
+      resolvePath('plugins/withoutPushEntitlement'),
+      resolvePath('plugins/withTextRecognitionModel'),
+      [
+        'expo-camera',
+        {
+          cameraPermission: en.ios.NSCameraUsageDescription,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+          barcodeScannerEnabled: false,
+        },
+      ],
+      // supportsRTL and forcesRTL stay unset: with either, the module overwrites at every launch the
+      // direction that the app stored for its language. React Native allows RTL by default.
+      // Android has no supportedLocales, which would add a second language setting to system settings.
+      ['expo-localization', { supportedLocales: { ios: ['en', 'ar'] } }],
+      [
+        'expo-notifications',
+        { icon: resolvePath('assets/notification-icon.png'), color: MARK.backgroundColor },
+      ],
+      [
+        'expo-splash-screen',
+        {
+          image: resolvePath('assets/splash-icon.png'),
+          imageWidth: 112,
+          backgroundColor: BACKGROUND_COLORS.light,
+          dark: {
+            image: resolvePath('assets/splash-icon.png'),
+            backgroundColor: BACKGROUND_COLORS.dark,
+          },
+        },
+      ],
+      [
+        'expo-tracking-transparency',
+        { userTrackingPermission: en.ios.NSUserTrackingUsageDescription },
+      ],
+      [
+        'react-native-google-mobile-ads',
+        {
+          iosAppId: adAppIds.ios,
+          androidAppId: adAppIds.android,
+          delayAppMeasurementInit: true,
+          skAdNetworkItems: [GOOGLE_SK_AD_NETWORK_ID],
+        },
+      ],
+    ],
+    extra: { termsUrl, privacyUrl, adBannerUnitIds },
+  };
+}
