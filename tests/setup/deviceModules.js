@@ -1,0 +1,67 @@
+// The native modules that jest-expo does not provide. Import this before a device library, so that
+// the library's own JavaScript runs in the test.
+const { NativeModulesProxy } = require('expo-modules-core');
+const { NativeModules } = require('react-native');
+
+// The date picker and ads libraries require these when they load.
+const IMPORT_ONLY_MODULE_NAMES = [
+  'RNCDatePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+  'RNCTimePicker',
+  'RNAppModule',
+  'RNGoogleMobileAdsAppOpenModule',
+  'RNGoogleMobileAdsConsentModule',
+  'RNGoogleMobileAdsIconAdModule',
+  'RNGoogleMobileAdsInterstitialModule',
+  'RNGoogleMobileAdsModule',
+  'RNGoogleMobileAdsNativeModule',
+  'RNGoogleMobileAdsPictureInPictureModule',
+  'RNGoogleMobileAdsPoolModule',
+  'RNGoogleMobileAdsRewardedInterstitialModule',
+  'RNGoogleMobileAdsRewardedModule',
+  'RNGoogleMobileAdsSwipeableInterstitialAdModule',
+];
+
+function createAsyncStorageModule() {
+  const values = new Map();
+  return {
+    getAllKeys: (callback) => callback(null, [...values.keys()]),
+    multiGet(keys, callback) {
+      const entries = keys.map((key) => [key, values.get(key) ?? null]);
+      callback(null, entries);
+    },
+    multiSet(entries, callback) {
+      entries.forEach(([key, value]) => values.set(key, value));
+      callback(null);
+    },
+    multiRemove(keys, callback) {
+      keys.forEach((key) => values.delete(key));
+      callback(null);
+    },
+  };
+}
+
+// Its presence makes the libraries behave as in Expo Go rather than in a release build.
+delete NativeModulesProxy.ExpoGo;
+
+Object.assign(globalThis.expo.modules, {
+  ExpoNotificationChannelGroupManager: {},
+  ExpoNotificationChannelManager: {
+    getNotificationChannelAsync: async () => null,
+    setNotificationChannelAsync: async () => null,
+  },
+  ExpoTextExtractor: {},
+});
+
+NativeModules.RNCAsyncStorage = createAsyncStorageModule();
+NativeModules.RNCNetInfo.getCurrentState = async () => ({ type: 'wifi', isConnected: true });
+
+for (const moduleName of IMPORT_ONLY_MODULE_NAMES) {
+  NativeModules[moduleName] = {
+    addListener() {},
+    removeListeners() {},
+    eventsAddListener() {},
+    eventsNotifyReady() {},
+  };
+}
