@@ -1,7 +1,9 @@
-// The native modules that jest-expo does not provide. Import this before a device library, so that
-// the library's own JavaScript runs in the test.
+// The native modules that jest-expo omits or leaves without answers, in the state of a fresh
+// install. Import this before a device library, so that the library's own JavaScript runs.
 const { NativeModulesProxy } = require('expo-modules-core');
 const { NativeModules } = require('react-native');
+
+const UNDETERMINED_PERMISSION = { status: 'undetermined', granted: false, canAskAgain: true };
 
 // The date picker and ads libraries require these when they load.
 const IMPORT_ONLY_MODULE_NAMES = [
@@ -51,7 +53,11 @@ Object.assign(globalThis.expo.modules, {
     getNotificationChannelAsync: async () => null,
     setNotificationChannelAsync: async () => null,
   },
+  ExpoNotificationPermissionsModule: { getPermissionsAsync: async () => UNDETERMINED_PERMISSION },
+  ExpoNotificationScheduler: { getAllScheduledNotificationsAsync: async () => [] },
+  ExpoNotificationsEmitter: { getLastNotificationResponse: () => null },
   ExpoTextExtractor: {},
+  ExpoTrackingTransparency: { getPermissionsAsync: async () => UNDETERMINED_PERMISSION },
 });
 
 NativeModules.RNCAsyncStorage = createAsyncStorageModule();
