@@ -13,7 +13,7 @@ export type DateToken =
 // A number with its ordinal suffix, a word, or any other character that is not a separator.
 // The two Levantine words start the only month names that contain a space.
 const TOKEN_PATTERN =
-  /\d+(?: ?(?:st|nd|rd|th)(?![a-z]))?|[a-z]+|(?:تشرين |كانون )?[\u0621-\u064A]+|[^\s/\\.,'()\u060D-]/g;
+  /\d+(?:st|nd|rd|th| (?:st|nd|rd|th)\b)?|[a-z]+|(?:تشرين |كانون )?[\u0621-\u064A]+|[^\s/\\.,'()\u060D-]/g;
 
 /** Gives one spelling to the letters that writers and keyboards interchange. */
 function foldSpelling(text: string): string {
