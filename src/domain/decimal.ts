@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 /** Rounds half up to 2 decimals. Never returns negative zero. */
 export function roundToHundredths(value: Big): number {

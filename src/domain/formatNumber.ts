@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { isolateLeftToRight } from './bidi';
 import type { Language } from './language';

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { GRATUITY, TIME_UNITS } from '../constants/labourLaw';
 import type { GratuityInputs, GratuityResult } from './calculation';

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { ANNUAL_LEAVE, TIME_UNITS } from '../constants/labourLaw';
 import type { LeaveInputs, LeaveResult } from './calculation';

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { DEFAULT_PENSION_SCHEME, PENSION_SCHEME_RULES } from '../constants/labourLaw';
 import type { NetInputs, NetResult, PensionBase } from './calculation';

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { FINAL_PAYMENT, TIME_UNITS } from '../constants/labourLaw';
 import type { SettlementInputs, SettlementResult } from './calculation';
