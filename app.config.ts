@@ -11,17 +11,17 @@ import ar from './locales/ar.json';
 import en from './locales/en.json';
 import { version } from './package.json';
 import { MARK } from './src/constants/mark';
+import { COLORS } from './src/constants/theme';
 
 const APPLICATION_ID = 'com.mustahaq.app';
 const GOOGLE_SK_AD_NETWORK_ID = 'cstr6suwn9.skadnetwork';
-const BACKGROUND_COLORS = { light: '#F6F4EE', dark: '#0B1514' };
 
 export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig {
-  const { adAppIds, adBannerUnitIds, termsUrl, privacyUrl } = readBuildSettings();
+  const { adAppIds, adBannerUnitIds, termsUrl, privacyUrl } = readBuildSettings(process.env);
 
-  // Expo resolves paths against the project root, which is dev/ under `npm run dev`.
+  // Under `npm run dev` the project root is dev/, and the dev server cannot serve a ../ asset path.
   const resolvePath = (repositoryPath: string): string =>
-    `${path.relative(projectRoot, __dirname) || '.'}/${repositoryPath}`;
+    projectRoot === __dirname ? `./${repositoryPath}` : path.join(__dirname, repositoryPath);
 
   return {
     name: en.ios.CFBundleDisplayName,
@@ -29,6 +29,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
     version,
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
+    primaryColor: MARK.backgroundColor,
     icon: resolvePath('assets/icon.png'),
     locales: { en, ar },
     ios: {
@@ -74,10 +75,10 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
         {
           image: resolvePath('assets/splash-icon.png'),
           imageWidth: 112,
-          backgroundColor: BACKGROUND_COLORS.light,
+          backgroundColor: COLORS.light.background,
           dark: {
             image: resolvePath('assets/splash-icon.png'),
-            backgroundColor: BACKGROUND_COLORS.dark,
+            backgroundColor: COLORS.dark.background,
           },
         },
       ],

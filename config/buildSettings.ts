@@ -5,6 +5,8 @@ export interface BuildSettings {
   privacyUrl: string;
 }
 
+type Environment = Record<string, string | undefined>;
+
 interface ValueFormat {
   pattern: RegExp;
   description: string;
@@ -21,8 +23,8 @@ const AD_UNIT_ID: ValueFormat = {
 };
 const HTTPS_URL: ValueFormat = { pattern: /^https:\/\/\S+$/, description: 'an https URL' };
 
-function readVariable(name: string, format: ValueFormat): string {
-  const value = process.env[name];
+function readVariable(environment: Environment, name: string, format: ValueFormat): string {
+  const value = environment[name];
   if (value && format.pattern.test(value)) return value;
   const state = value ? `is "${value}"` : 'is not set';
   throw new Error(
@@ -30,17 +32,17 @@ function readVariable(name: string, format: ValueFormat): string {
   );
 }
 
-export function readBuildSettings(): BuildSettings {
+export function readBuildSettings(environment: Environment): BuildSettings {
   return {
     adAppIds: {
-      ios: readVariable('ADMOB_IOS_APP_ID', AD_APP_ID),
-      android: readVariable('ADMOB_ANDROID_APP_ID', AD_APP_ID),
+      ios: readVariable(environment, 'ADMOB_IOS_APP_ID', AD_APP_ID),
+      android: readVariable(environment, 'ADMOB_ANDROID_APP_ID', AD_APP_ID),
     },
     adBannerUnitIds: {
-      ios: readVariable('ADMOB_IOS_BANNER_UNIT_ID', AD_UNIT_ID),
-      android: readVariable('ADMOB_ANDROID_BANNER_UNIT_ID', AD_UNIT_ID),
+      ios: readVariable(environment, 'ADMOB_IOS_BANNER_UNIT_ID', AD_UNIT_ID),
+      android: readVariable(environment, 'ADMOB_ANDROID_BANNER_UNIT_ID', AD_UNIT_ID),
     },
-    termsUrl: readVariable('TERMS_URL', HTTPS_URL),
-    privacyUrl: readVariable('PRIVACY_URL', HTTPS_URL),
+    termsUrl: readVariable(environment, 'TERMS_URL', HTTPS_URL),
+    privacyUrl: readVariable(environment, 'PRIVACY_URL', HTTPS_URL),
   };
 }

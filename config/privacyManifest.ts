@@ -1,6 +1,6 @@
-import type { IOS } from 'expo/config';
+import type { ExpoConfig } from 'expo/config';
 
-export const PRIVACY_MANIFEST: IOS['privacyManifests'] = {
+export const PRIVACY_MANIFEST: NonNullable<ExpoConfig['ios']>['privacyManifests'] = {
   // `true` requires a list of tracking domains, which iOS blocks for users who deny tracking; that
   // would stop non-personalised ads too. Only the ads SDK tracks, and it ships its own manifest.
   NSPrivacyTracking: false,
