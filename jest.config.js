@@ -28,7 +28,11 @@ function createProject(platform) {
     },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/setup/nativeMocks.js'],
     setupFilesAfterEnv: ['<rootDir>/tests/setup/failOnConsoleOutput.js'],
-    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/browser/'],
+    testPathIgnorePatterns: [
+      '/node_modules/',
+      '<rootDir>/tests/browser/',
+      '<rootDir>/tests/release/',
+    ],
     modulePathIgnorePatterns: ['<rootDir>/build/'],
   };
 }
