@@ -36,12 +36,10 @@ export type PlannedNotification = ReminderNotification | RefreshNotification;
 interface AlertSource {
   reminder: Reminder;
   occurrences: Occurrence[];
-  /** Orders alerts of the same day. */
-  rank: number;
 }
 
 interface Candidate {
-  source: AlertSource;
+  reminderId: string;
   alert: Alert;
 }
 
@@ -101,7 +99,7 @@ function listCandidates(reminders: readonly Reminder[], now: Date, maxCount: num
     ...listCandidatesInRange(documents, { firstDayIndex, lastDayIndex: Infinity }),
     ...listCandidatesInRange(salaries, { firstDayIndex, lastDayIndex: SALARY_PRIORITY_DAYS }),
   ];
-  // When the first tier fills the plan, the second is left empty: it can hold 40,000 alerts.
+  // When the first tier fills the plan, the second is left empty: it can hold thousands of alerts.
   const lastDayIndex =
     firstTier.length >= maxCount
       ? SALARY_PRIORITY_DAYS
@@ -115,51 +113,57 @@ function listCandidates(reminders: readonly Reminder[], now: Date, maxCount: num
     lastDayIndex: lastDayIndex + MAX_MONTH_DAYS,
   });
   return {
-    eligible: [...firstTier.sort(compareCandidates), ...secondTier.sort(compareCandidates)],
+    eligible: [...sortByDay(firstTier), ...sortByDay(secondTier)],
     deferred,
   };
 }
 
-/** Ranks documents before salaries and then by id, so that storage order has no effect. */
+/** Sorts by id, so that storage order has no effect on which alerts of a day are planned. */
 function createAlertSources(reminders: readonly Reminder[], today: string): AlertSource[] {
   const occurrenceCache = new Map<string | number | null, Occurrence[]>();
   return [...reminders]
-    .sort(
-      (first, second) =>
-        Number(first.dueDate === null) - Number(second.dueDate === null) ||
-        (first.id < second.id ? -1 : 1),
-    )
-    .map((reminder, rank) => {
+    .sort((first, second) => (first.id < second.id ? -1 : 1))
+    .map((reminder) => {
       const cacheKey = reminder.dueDate ?? reminder.dayOfMonth;
       const occurrences =
         occurrenceCache.get(cacheKey) ?? listOccurrences(reminder, today, SALARY_MONTH_COUNT);
       occurrenceCache.set(cacheKey, occurrences);
-      return { reminder, occurrences, rank };
+      return { reminder, occurrences };
     });
 }
 
 function listCandidatesInRange(sources: AlertSource[], range: DayRange): Candidate[] {
-  return sources.flatMap((source) =>
-    listAlerts(source.occurrences, source.reminder.offsets, range).map((alert) => ({
-      source,
-      alert,
-    })),
-  );
+  const candidates: Candidate[] = [];
+  for (const { reminder, occurrences } of sources) {
+    for (const alert of listAlerts(occurrences, reminder.offsets, range)) {
+      candidates.push({ reminderId: reminder.id, alert });
+    }
+  }
+  return candidates;
 }
 
-function compareCandidates(first: Candidate, second: Candidate): number {
-  return first.alert.dayIndex - second.alert.dayIndex || first.source.rank - second.source.rank;
+/** Keeps the order within a day. Grouping is several times faster than sorting each candidate. */
+function sortByDay(candidates: Candidate[]): Candidate[] {
+  const candidatesByDay = new Map<number, Candidate[]>();
+  for (const candidate of candidates) {
+    const dayCandidates = candidatesByDay.get(candidate.alert.dayIndex) ?? [];
+    dayCandidates.push(candidate);
+    candidatesByDay.set(candidate.alert.dayIndex, dayCandidates);
+  }
+  return [...candidatesByDay]
+    .sort(([firstDayIndex], [secondDayIndex]) => firstDayIndex - secondDayIndex)
+    .flatMap(([, dayCandidates]) => dayCandidates);
 }
 
 function createReminderNotification(
-  { source, alert }: Candidate,
+  { reminderId, alert }: Candidate,
   today: string,
 ): ReminderNotification {
   const alertDate = addDays(today, alert.dayIndex);
   return {
-    id: `${source.reminder.id}:${alertDate}`,
+    id: `${reminderId}:${alertDate}`,
     kind: 'reminder',
-    reminderId: source.reminder.id,
+    reminderId,
     triggerDate: toLocalDate(alertDate, NOTIFICATION_HOUR),
     dueDate: alert.dueDate,
     daysBefore: alert.daysBefore,

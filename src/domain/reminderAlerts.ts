@@ -67,15 +67,19 @@ export function listOccurrences(
  * order: when the 30-day alert of a salary falls on an alert of the one before, the nearer wins.
  */
 export function listAlerts(occurrences: Occurrence[], offsets: number[], range: DayRange): Alert[] {
-  const alerts: Alert[] = [];
+  const { firstDayIndex, lastDayIndex } = range;
+  const lastDueDayIndex = lastDayIndex + Math.max(...offsets);
+  const alertsByDay = new Map<number, Alert>();
   for (const { dueDate, dueDayIndex } of occurrences) {
+    if (dueDayIndex > lastDueDayIndex) {
+      break;
+    }
     for (const daysBefore of offsets) {
       const dayIndex = dueDayIndex - daysBefore;
-      const isInRange = dayIndex >= range.firstDayIndex && dayIndex <= range.lastDayIndex;
-      if (isInRange && !alerts.some((alert) => alert.dayIndex === dayIndex)) {
-        alerts.push({ dayIndex, dueDate, daysBefore });
+      if (dayIndex >= firstDayIndex && dayIndex <= lastDayIndex && !alertsByDay.has(dayIndex)) {
+        alertsByDay.set(dayIndex, { dayIndex, dueDate, daysBefore });
       }
     }
   }
-  return alerts;
+  return [...alertsByDay.values()];
 }
