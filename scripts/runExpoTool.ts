@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
@@ -19,10 +19,9 @@ export function runExpoTool(
   variableOverrides: Record<string, string | undefined> = {},
 ): string {
   const executablePath = path.join(REPOSITORY_ROOT, 'node_modules/.bin', executableName);
-  return execFileSync(executablePath, args, {
+  const { error, status, stdout, stderr } = spawnSync(executablePath, args, {
     cwd: REPOSITORY_ROOT,
     encoding: 'utf8',
-    stdio: 'pipe',
     env: {
       ...process.env,
       EXPO_OFFLINE: '1',
@@ -33,4 +32,7 @@ export function runExpoTool(
       ...variableOverrides,
     },
   });
+  if (error) throw error;
+  if (status !== 0) throw new Error(`${executableName} exited with status ${status}:\n${stderr}`);
+  return stdout;
 }
