@@ -104,6 +104,14 @@ describe('labels and layout', () => {
     ],
     ["only the passport's expiry, in Arabic", 'تاريخ انتهاء الجواز 04/05/2031'],
     ['a stamp in place of the expiry', 'Expiry Date\nORIGINAL SEEN\n05 JAN 2027'],
+    [
+      'an unrelated anniversary of the issue date',
+      'Issue Date 04/05/2026\nExpiry Date\nContract ends 04/05/2029',
+    ],
+    [
+      "a passport's expiry far below an empty expiry label",
+      'Issue Date 04/05/2026\nExpiry Date\nSex: F\nProfession\nNURSE\nPassport Expiry\n04/05/2031',
+    ],
     ['two different expiry dates', 'Expiry Date 04/05/2028\nValid Until 09/11/2029'],
     ['a future date without a label', 'Name: Ilsabet Norrowin\n04/05/2028'],
     ['a receipt', 'TAX INVOICE\n08/01/2027 12:40\nOffer valid until 31/01/2027'],

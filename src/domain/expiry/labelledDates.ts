@@ -11,6 +11,9 @@ export interface LabelledDate extends PrintedDate {
 
 type Token = (DateLabel | PrintedDate) & { lineIndex: number };
 
+/** Labels further apart than this are not one column. */
+const MAX_COLUMN_LINE_DISTANCE = 3;
+
 function isLabel(token: Token | undefined): token is Token & DateLabel {
   return token !== undefined && 'role' in token;
 }
@@ -34,7 +37,7 @@ function findAdjacentLabel(tokens: Token[], index: number): (Token & DateLabel) 
   }
   for (let otherIndex = index + 2 * step; ; otherIndex += step) {
     const other = tokens[otherIndex];
-    if (!isLabel(other)) {
+    if (!isLabel(other) || Math.abs(other.lineIndex - label.lineIndex) > MAX_COLUMN_LINE_DISTANCE) {
       return label;
     }
     if (other.role !== label.role) {

@@ -98,7 +98,10 @@ export function findPrintedExpiryDates(
 ): string[] {
   const dates = labelledDates.filter((date): date is ReadableDate => date.date !== null);
   const scan = { dates, roles, today };
-  const byTerm = findTermEndDates(scan);
+  // Beside an expiry label, a date with a caption of its own is an anniversary by coincidence.
+  const byTerm = findTermEndDates(scan).filter(
+    ({ expiryLabelDistance }) => !roles.has('expiry') || expiryLabelDistance < Infinity,
+  );
   const byLabel = dates.filter((candidate) => isLabelledExpiry(candidate, scan));
   const byBoth = byLabel.filter((candidate) => byTerm.includes(candidate));
 
