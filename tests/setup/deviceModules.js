@@ -55,7 +55,7 @@ Object.assign(globalThis.expo.modules, {
   },
   ExpoNotificationPermissionsModule: { getPermissionsAsync: async () => UNDETERMINED_PERMISSION },
   ExpoNotificationScheduler: { getAllScheduledNotificationsAsync: async () => [] },
-  ExpoNotificationsEmitter: { getLastNotificationResponse: () => null },
+  ExpoNotificationsEmitter: { getLastNotificationResponse: () => null, removeListeners() {} },
   ExpoTextExtractor: {},
   ExpoTrackingTransparency: { getPermissionsAsync: async () => UNDETERMINED_PERMISSION },
 });
