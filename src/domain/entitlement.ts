@@ -14,6 +14,8 @@ export interface StoreEntitlement {
 export interface Entitlement extends StoreEntitlement {
   /** ISO 8601 time of the last successful store query. */
   lastCheckedAt: string;
+  /** True once any answer was premium, which tells a lapsed user from a free one. */
+  hasBeenPremium: boolean;
 }
 
 const MILLISECONDS_PER_DAY = 86_400_000;

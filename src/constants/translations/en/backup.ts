@@ -1,0 +1,1 @@
+export const backup = { title: 'Backup and restore' } as const;

@@ -1,0 +1,17 @@
+export const forms = {
+  calculate: 'Calculate',
+  basicSalary: 'Basic monthly salary',
+  basicSalaryHint: 'The basic figure in your contract, without allowances.',
+  startDate: 'Start date',
+  endDate: 'End date',
+  endDateHint: 'Your last day of employment, notice included.',
+  lastDay: 'last day, notice included',
+  endDateNotAfterStart: 'The end date must be after the start date.',
+  today: 'Today',
+  in30Days: 'In 30 days',
+  in90Days: 'In 90 days',
+  unpaidLeaveDays: 'Unpaid leave days',
+  unpaidLeaveTooLong: 'Unpaid leave cannot be more than the days between the two dates ({{max}}).',
+  label: 'Label',
+  labelPlaceholder: 'For example, current job',
+} as const;

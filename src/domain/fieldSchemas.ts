@@ -1,0 +1,91 @@
+import type { TFunction } from 'i18next';
+import { string, type StringSchema } from 'yup';
+
+import { MAX_AMOUNT, MAX_DAY_COUNT, MAX_NAME_LENGTH } from '../constants/limits';
+import { formatNumber } from './formatNumber';
+import { parseAmount } from './parseAmount';
+import { parseDate } from './parseDate';
+import { parseDayCount } from './parseDayCount';
+import { MAX_PERCENTAGE, parsePercentage } from './parsePercentage';
+import type { ParseResult } from './parseResult';
+
+// Form state holds text, because yup's casts accept "1e3" and turn 31 February into 3 March.
+type TextSchema = StringSchema<string>;
+
+function createTextSchema(findErrorMessage: (text: string) => string | null): TextSchema {
+  return string()
+    .defined()
+    .test('text', (text, context) => {
+      const message = findErrorMessage(text);
+      return message === null || context.createError({ message });
+    });
+}
+
+interface AmountOptions {
+  /** Blank text is valid and means 0. */
+  isOptional?: boolean;
+  mustBePositive?: boolean;
+  maxAmount?: number;
+}
+
+export function createAmountSchema(
+  t: TFunction,
+  { isOptional = false, mustBePositive = false, maxAmount = MAX_AMOUNT }: AmountOptions = {},
+): TextSchema {
+  return createTextSchema((text) => {
+    const result = parseAmount(text, maxAmount);
+    if (result.ok)
+      return mustBePositive && result.value === 0 ? t('fieldErrors.number.zero') : null;
+    if (result.errorCode === 'empty') return isOptional ? null : t('fieldErrors.amountRequired');
+    return t(`fieldErrors.number.${result.errorCode}`, { max: formatNumber(maxAmount) });
+  });
+}
+
+/** Blank text is valid and means 0. */
+export function createDayCountSchema(t: TFunction, { allowFraction = false } = {}): TextSchema {
+  return createTextSchema((text) => {
+    const result = parseDayCount(text, { allowFraction });
+    if (result.ok || result.errorCode === 'empty') return null;
+    return t(`fieldErrors.number.${result.errorCode}`, { max: formatNumber(MAX_DAY_COUNT) });
+  });
+}
+
+export function createPercentageSchema(t: TFunction): TextSchema {
+  return createTextSchema((text) => {
+    const result = parsePercentage(text);
+    if (result.ok) return null;
+    if (result.errorCode === 'empty') return t('fieldErrors.rateRequired');
+    return t(`fieldErrors.number.${result.errorCode}`, { max: formatNumber(MAX_PERCENTAGE) });
+  });
+}
+
+export function createDateSchema(t: TFunction): TextSchema {
+  return createTextSchema((text) => {
+    const result = parseDate(text);
+    return result.ok ? null : t(`fieldErrors.date.${result.errorCode}`);
+  });
+}
+
+/** Over-long text gets a message instead of being cut, so that a paste loses nothing. */
+export function createNameSchema(t: TFunction): TextSchema {
+  return createTextSchema((text) =>
+    normalizeName(text).length > MAX_NAME_LENGTH
+      ? t('fieldErrors.nameTooLong', { max: MAX_NAME_LENGTH })
+      : null,
+  );
+}
+
+export function normalizeName(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+export function getValueOrNull<Value>(result: ParseResult<Value>): Value | null {
+  return result.ok ? result.value : null;
+}
+
+/** Reads text that its schema has accepted. `blankValue` is the value of an optional blank field. */
+export function getValidatedValue<Value>(result: ParseResult<Value>, blankValue?: Value): Value {
+  if (result.ok) return result.value;
+  if (result.errorCode === 'empty' && blankValue !== undefined) return blankValue;
+  throw new Error(`Validated text failed to parse with errorCode ${result.errorCode}.`);
+}
