@@ -1,0 +1,20 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface Toast {
+  message: string;
+  tone: 'success' | 'error';
+}
+
+export interface ToastState {
+  toast: Toast | null;
+  showToast(toast: Toast): void;
+  hideToast(): void;
+}
+
+export function createToastStore(): StoreApi<ToastState> {
+  return createStore((set) => ({
+    toast: null,
+    showToast: (toast) => set({ toast }),
+    hideToast: () => set({ toast: null }),
+  }));
+}
