@@ -1,0 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+
+import { useTheme } from '../hooks/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  icon?: LucideIcon;
+  role?: 'button' | 'checkbox' | 'radio';
+  isSelected?: boolean;
+}
+
+export function Chip({
+  label,
+  onPress,
+  icon,
+  role = 'button',
+  isSelected = false,
+}: ChipProps): ReactElement {
+  const { tw } = useTheme();
+  const color = isSelected ? 'primary' : 'text';
+  const leadingIcon = isSelected ? Check : icon;
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={() => onPress()}
+      style={tw.style(
+        'min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-summary border px-3.5 py-1',
+        isSelected ? 'border-primary bg-primaryContainer' : 'border-inputBorder bg-surface',
+      )}
+    >
+      {leadingIcon && <Icon icon={leadingIcon} size={17} color={color} />}
+      <Text
+        variant="label"
+        weight={isSelected ? 'medium' : 'regular'}
+        color={color}
+        style={tw`shrink`}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

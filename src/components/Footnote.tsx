@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTheme } from '../hooks/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface FootnoteProps {
+  icon?: LucideIcon;
+  title?: string;
+  message: string;
+}
+
+export function Footnote({ icon = Info, title, message }: FootnoteProps): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`flex-row items-start gap-2`}>
+      <Icon icon={icon} size={18} color="textMuted" />
+      <View style={tw`flex-1`}>
+        {title !== undefined && (
+          <Text variant="caption" weight="medium">
+            {title}
+          </Text>
+        )}
+        <Text variant="caption" color="textMuted">
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+}

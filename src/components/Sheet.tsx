@@ -1,0 +1,68 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_PADDING } from '../constants/theme';
+import { useDirection } from '../hooks/useDirection';
+import { useTheme } from '../hooks/useTheme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet, open while it is mounted. Its only transition is a fade, which suits reduced
+ * motion. iOS presents one modal at a time, so a sheet must not open a share sheet as it closes.
+ */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const direction = useDirection();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[tw`flex-1 bg-black/50`, { direction }]}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[tw`grow`, { minHeight: insets.top + SCREEN_PADDING }]}
+        />
+        <View onAccessibilityEscape={onClose} style={tw`shrink rounded-t-summary bg-background`}>
+          <View style={tw`flex-row items-center gap-2 pb-1 pe-2 ps-5 pt-3`}>
+            <Text role="heading" variant="heading" style={tw`flex-1`}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('common.close')} color="textMuted" onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              tw`gap-3 px-5`,
+              { paddingBottom: SCREEN_PADDING + insets.bottom },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+        {/* A Modal covers the app's own ToastHost. */}
+        <ToastHost />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { RULES_VERSION } from '../constants/labourLaw';
+import type { Estimate } from '../domain/calculation';
+import type { RememberedInputs } from '../domain/rememberedInputs';
+import { useFeedback } from './useFeedback';
+import { useStores } from './useStores';
+
+interface ResultRequest {
+  estimate: Estimate;
+  /** Empty when the user gave none. */
+  label: string;
+  inputsToRemember: RememberedInputs;
+}
+
+/** Opens the Result screen with an unsaved calculation, and remembers the form's inputs. */
+export function useShowResult(): (request: ResultRequest) => void {
+  const navigation = useNavigation();
+  const { services, rememberedInputs } = useStores();
+  const { showWriteError } = useFeedback();
+
+  return ({ estimate, label, inputsToRemember }) => {
+    navigation.navigate('Result', {
+      calculation: {
+        ...estimate,
+        id: services.device.createId(),
+        label,
+        createdAt: services.clock.getCurrentTime().toISOString(),
+        rulesVersion: RULES_VERSION,
+      },
+      isReadOnly: false,
+    });
+    void rememberedInputs
+      .getState()
+      .rememberInputs(inputsToRemember)
+      .then((outcome) => {
+        if (outcome !== 'saved') showWriteError(outcome);
+      });
+  };
+}

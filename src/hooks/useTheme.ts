@@ -1,0 +1,51 @@
+import { createContext, useContext } from 'react';
+import { create, plugin, type TailwindFn } from 'twrnc';
+
+import { COLORS, RADII, type Colors, type ColorScheme } from '../constants/theme';
+
+export interface Theme {
+  colorScheme: ColorScheme;
+  colors: Colors;
+  /** Colour classes use the token names, as in `bg-surfaceMuted`. */
+  tw: TailwindFn;
+}
+
+// left and right swap after an Arabic cold start but not after a live switch, so styles use the
+// logical sides, for which twrnc has no classes.
+const LOGICAL_PROPERTIES = {
+  ms: 'marginStart',
+  me: 'marginEnd',
+  ps: 'paddingStart',
+  pe: 'paddingEnd',
+  start: 'start',
+  end: 'end',
+};
+const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 8];
+const POINTS_PER_STEP = 4;
+
+const logicalSpacingPlugin = plugin(({ addUtilities }) => {
+  const utilities = Object.entries(LOGICAL_PROPERTIES).flatMap(([prefix, property]) =>
+    SPACING_STEPS.flatMap((step) => [
+      [`${prefix}-${step}`, { [property]: step * POINTS_PER_STEP }],
+      [`-${prefix}-${step}`, { [property]: -step * POINTS_PER_STEP }],
+    ]),
+  );
+  addUtilities(Object.fromEntries(utilities));
+});
+
+export function createTheme(colorScheme: ColorScheme): Theme {
+  const colors = COLORS[colorScheme];
+  const tw = create({
+    theme: { extend: { colors, borderRadius: RADII } },
+    plugins: [logicalSpacingPlugin],
+  });
+  return { colorScheme, colors, tw };
+}
+
+export const ThemeContext = createContext<Theme | null>(null);
+
+export function useTheme(): Theme {
+  const theme = useContext(ThemeContext);
+  if (!theme) throw new Error('useTheme requires a ThemeContext provider.');
+  return theme;
+}
