@@ -1,0 +1,43 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '../src/components/Text';
+import { useTheme } from '../src/hooks/useTheme';
+import type { AdBannerProps, Ads } from '../src/services/types';
+
+export interface FakeAds extends Ads {
+  initializeCount: number;
+  shouldFailToLoad: boolean;
+  requests: { isPersonalized: boolean }[];
+}
+
+export function createFakeAds(): FakeAds {
+  function Banner({ isPersonalized, onLoadFailed }: AdBannerProps): ReactElement {
+    const { tw } = useTheme();
+    useEffect(() => {
+      ads.requests.push({ isPersonalized });
+    }, [isPersonalized]);
+    useEffect(() => {
+      if (ads.shouldFailToLoad) onLoadFailed();
+    }, [onLoadFailed]);
+    return (
+      <View style={tw`h-14 items-center justify-center self-stretch bg-surfaceMuted`}>
+        <Text variant="tab" color="textMuted">
+          Sample ad
+        </Text>
+      </View>
+    );
+  }
+
+  const ads: FakeAds = {
+    initializeCount: 0,
+    shouldFailToLoad: false,
+    requests: [],
+    async initialize() {
+      ads.initializeCount++;
+      return true;
+    },
+    Banner,
+  };
+  return ads;
+}
