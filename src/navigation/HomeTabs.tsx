@@ -1,0 +1,26 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { CalculateScreen } from '../screens/Calculate/CalculateScreen';
+import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
+import { SavedScreen } from '../screens/Saved/SavedScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import type { HomeTabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<HomeTabParamList>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+export function HomeTabs(): ReactElement {
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Calculate" component={CalculateScreen} />
+      <Tabs.Screen name="Reminders" component={RemindersScreen} />
+      <Tabs.Screen name="Saved" component={SavedScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { PercentageField } from '../../components/fields/PercentageField';
+import { SubmitButton } from '../../components/fields/SubmitButton';
+import { Sheet } from '../../components/Sheet';
+import { createPercentageSchema, getValidatedValue } from '../../domain/fieldSchemas';
+import { formatNumber } from '../../domain/formatNumber';
+import { parsePercentage } from '../../domain/parsePercentage';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useUpdateSettings } from '../../hooks/useUpdateSettings';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+
+interface PensionRateSheetProps {
+  rate: number;
+  onClose: () => void;
+}
+
+export function PensionRateSheet({ rate, onClose }: PensionRateSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const updateSettings = useUpdateSettings();
+  const { showSuccess } = useFeedback();
+  const form = useValidatedForm(object({ rate: createPercentageSchema(t) }), {
+    rate: formatNumber(rate),
+  });
+
+  async function saveRate(values: { rate: string }): Promise<void> {
+    const pensionRateDefault = getValidatedValue(parsePercentage(values.rate));
+    if (!(await updateSettings({ pensionRateDefault }))) return;
+    onClose();
+    showSuccess(t('settings.pensionRateSaved'));
+  }
+
+  return (
+    <Sheet title={t('settings.pensionRate')} onClose={onClose}>
+      <PercentageField
+        control={form.control}
+        name="rate"
+        label={t('settings.pensionRateLabel')}
+        hint={t('settings.pensionRateHint')}
+        isLast
+      />
+      <SubmitButton form={form} label={t('common.save')} onSubmit={saveRate} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export function ReminderDeliverySection(): null {
+  return null;
+}
