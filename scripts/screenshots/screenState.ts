@@ -1,0 +1,13 @@
+import type { PreviewPage, PreviewPageOptions } from '../browser/previewPage';
+
+export interface ScreenState extends Pick<
+  PreviewPageOptions,
+  'scenario' | 'platform' | 'today' | 'configureFakes'
+> {
+  /** The image's file name, in kebab case. */
+  name: string;
+  /** Goes from the scenario's first screen to the state, in either language. */
+  navigate?: (app: PreviewPage) => Promise<void>;
+  /** Otherwise an error in the page's console fails the capture. */
+  isErrorExpected?: boolean;
+}

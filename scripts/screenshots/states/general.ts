@@ -1,0 +1,42 @@
+import type { PreviewPage } from '../../browser/previewPage';
+import type { ScreenState } from '../screenState';
+
+async function openTrackingStep({ press, t }: PreviewPage): Promise<void> {
+  await press(t('common.continue'));
+  await press(t('onboarding.disclaimer.accept'));
+}
+
+function createSettingsState(name: string, getRowName: (app: PreviewPage) => string): ScreenState {
+  return {
+    name: `settings-${name}`,
+    scenario: 'free',
+    async navigate(app) {
+      await app.press(app.t('tabs.Settings'), 'tab');
+      await app.press(getRowName(app));
+    },
+  };
+}
+
+export const GENERAL_STATES: ScreenState[] = [
+  { name: 'launch-storage-failed', scenario: 'failedReads' },
+  { name: 'onboarding-language', scenario: 'freshInstall' },
+  {
+    name: 'onboarding-disclaimer',
+    scenario: 'freshInstall',
+    navigate: ({ press, t }) => press(t('common.continue')),
+  },
+  {
+    name: 'onboarding-tracking-ios',
+    scenario: 'freshInstall',
+    platform: 'ios',
+    navigate: openTrackingStep,
+  },
+  { name: 'onboarding-tracking-android', scenario: 'freshInstall', navigate: openTrackingStep },
+  createSettingsState('language', ({ t }) => t('settings.language')),
+  createSettingsState('pension-rate', ({ t }) => t('settings.pensionRate')),
+  createSettingsState('tracking-android', ({ t }) => t('settings.tracking')),
+  { ...createSettingsState('tracking-ios', ({ t }) => t('settings.tracking')), platform: 'ios' },
+  createSettingsState('disclaimer', ({ t }) => t('settings.disclaimer')),
+  createSettingsState('sources', ({ t }) => t('settings.sources.title')),
+  createSettingsState('delete-confirmation', ({ t }) => t('settings.deleteAll.action')),
+];
