@@ -1,1 +1,4 @@
-export const results = {} as const;
+export const results = {
+  dayUnit_one: 'day',
+  dayUnit_other: 'days',
+} as const;
