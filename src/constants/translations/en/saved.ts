@@ -1,1 +1,13 @@
-export const saved = {} as const;
+export const saved = {
+  emptyTitle: 'No saved calculations yet',
+  emptyMessage: 'Save a result to keep it here and compare it later.',
+  freeCount: '{{count}} of {{limit}} free',
+  freeLimitTitle: 'Keep more than one',
+  freeLimitMessage: 'Premium saves all your calculations.',
+  unreadableTitle_one: '{{count}} calculation could not be read',
+  unreadableTitle_other: '{{count}} calculations could not be read',
+  unreadableMessage: 'Nothing was deleted, and everything else is safe. An app update may help.',
+  deleteTitle: 'Delete this calculation?',
+  deleteMessage: '“{{label}}” will be deleted from this phone. This cannot be undone.',
+  deleted: 'Calculation deleted',
+} as const;
