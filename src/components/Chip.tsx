@@ -13,6 +13,8 @@ interface ChipProps {
   icon?: LucideIcon;
   role?: 'button' | 'checkbox' | 'radio';
   isSelected?: boolean;
+  /** Shares its row's width with the other chips, and shows selection by its border's weight. */
+  isCompact?: boolean;
 }
 
 export function Chip({
@@ -21,10 +23,11 @@ export function Chip({
   icon,
   role = 'button',
   isSelected = false,
+  isCompact = false,
 }: ChipProps): ReactElement {
   const { tw } = useTheme();
   const color = isSelected ? 'primary' : 'text';
-  const leadingIcon = isSelected ? Check : icon;
+  const leadingIcon = isSelected && !isCompact ? Check : icon;
   return (
     <Touchable
       role={role}
@@ -33,6 +36,7 @@ export function Chip({
       style={tw.style(
         'min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-summary border px-3.5 py-1',
         isSelected ? 'border-primary bg-primaryContainer' : 'border-inputBorder bg-surface',
+        isCompact && (isSelected ? 'grow border-2 px-[7px]' : 'grow px-2'),
       )}
     >
       {leadingIcon && <Icon icon={leadingIcon} size={17} color={color} />}

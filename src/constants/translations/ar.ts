@@ -6,6 +6,7 @@ import { notifications } from './ar/notifications';
 import { onboarding } from './ar/onboarding';
 import { premium } from './ar/premium';
 import { privacy } from './ar/privacy';
+import { projection } from './ar/projection';
 import { reminders } from './ar/reminders';
 import { results } from './ar/results';
 import { saved } from './ar/saved';
@@ -23,6 +24,7 @@ export const ar: TranslationOf<typeof en> = {
   onboarding,
   premium,
   privacy,
+  projection,
   reminders,
   results,
   saved,

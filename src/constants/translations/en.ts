@@ -6,6 +6,7 @@ import { notifications } from './en/notifications';
 import { onboarding } from './en/onboarding';
 import { premium } from './en/premium';
 import { privacy } from './en/privacy';
+import { projection } from './en/projection';
 import { reminders } from './en/reminders';
 import { results } from './en/results';
 import { saved } from './en/saved';
@@ -21,6 +22,7 @@ export const en = {
   onboarding,
   premium,
   privacy,
+  projection,
   reminders,
   results,
   saved,

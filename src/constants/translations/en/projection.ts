@@ -1,0 +1,11 @@
+export const projection = {
+  title: 'If you stay',
+  leavingOn: 'Leaving on {{date}}',
+  more: '{{amount}} more',
+  less: '{{amount}} less',
+  unchanged: 'No change',
+  chartLabel: 'Leaving date',
+  extraMonths: { 3: '+3 months', 6: '+6 months', 12: '+12 months' },
+  milestones: { oneYearDate: '1 year', fiveYearDate: '5 years', capDate: 'Cap' },
+  assumption: 'Drag the chart to another date. It assumes today’s salary and no more unpaid leave.',
+} as const;
