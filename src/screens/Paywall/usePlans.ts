@@ -1,0 +1,40 @@
+import { useCallback, useState } from 'react';
+
+import { formatStorePrice } from '../../domain/storePrices';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useNetworkRequest } from '../../hooks/useNetworkRequest';
+import { useServices } from '../../hooks/useServices';
+import type { Plan } from '../../services/types';
+
+export interface StorePlans {
+  status: 'loading' | 'ready' | 'offline' | 'noAnswer';
+  /** Empty unless `status` is ready. */
+  plans: Plan[];
+  loadPlans(): void;
+}
+
+function formatPlan(plan: Plan): Plan {
+  return { ...plan, displayPrice: formatStorePrice(plan.displayPrice) };
+}
+
+export function usePlans(): StorePlans {
+  const { billing } = useServices();
+  const isOnline = useIsOnline();
+  const [plans, setPlans] = useState<Plan[]>([]);
+  const [isLoading, setIsLoading] = useState(true);
+
+  const loadPlans = useCallback(() => {
+    setIsLoading(true);
+    void billing
+      .getPlans()
+      .then((storePlans) => setPlans(storePlans.map(formatPlan)))
+      // A failed reload keeps the plans that are already on screen.
+      .catch(() => undefined)
+      .then(() => setIsLoading(false));
+  }, [billing]);
+  useNetworkRequest(loadPlans);
+
+  if (!isOnline) return { status: 'offline', plans: [], loadPlans };
+  if (plans.length > 0) return { status: 'ready', plans, loadPlans };
+  return { status: isLoading ? 'loading' : 'noAnswer', plans, loadPlans };
+}
