@@ -8,7 +8,7 @@ export const projection: TranslationOf<typeof english> = {
   less: 'أقل بمقدار {{amount}}',
   unchanged: 'دون تغيير',
   chartLabel: 'تاريخ ترك العمل',
-  extraMonths: { 3: 'بعد 3 أشهر', 6: 'بعد 6 أشهر', 12: 'بعد سنة' },
+  extraMonths: { plus3: 'بعد 3 أشهر', plus6: 'بعد 6 أشهر', plus12: 'بعد سنة' },
   milestones: { oneYearDate: 'سنة', fiveYearDate: '5 سنوات', capDate: 'الحد الأقصى' },
   assumption:
     'اسحب الرسم لاختيار تاريخ آخر. يفترض التقدير بقاء راتبك الحالي وعدم أخذ إجازة أخرى بدون أجر.',

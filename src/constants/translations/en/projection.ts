@@ -5,7 +5,7 @@ export const projection = {
   less: '{{amount}} less',
   unchanged: 'No change',
   chartLabel: 'Leaving date',
-  extraMonths: { 3: '+3 months', 6: '+6 months', 12: '+12 months' },
+  extraMonths: { plus3: '+3 months', plus6: '+6 months', plus12: '+12 months' },
   milestones: { oneYearDate: '1 year', fiveYearDate: '5 years', capDate: 'Cap' },
   assumption: 'Drag the chart to another date. It assumes today’s salary and no more unpaid leave.',
 } as const;

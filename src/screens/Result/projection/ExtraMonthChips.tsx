@@ -26,7 +26,7 @@ export const ExtraMonthChips = memo(function ExtraMonthChips({
           key={monthCount}
           role="radio"
           isCompact
-          label={t(`projection.extraMonths.${monthCount}`)}
+          label={t(`projection.extraMonths.plus${monthCount}`)}
           isSelected={monthCount === selectedMonthCount}
           onPress={() => onSelectDate(addMonths(endDate, monthCount))}
         />
