@@ -17,7 +17,12 @@ const calendarDate = v.pipe(
   v.string(),
   v.check((text) => isCalendarDate(text)),
 );
-const timestamp = v.pipe(v.string(), v.isoTimestamp());
+// isoTimestamp alone accepts UTC offsets that Date cannot parse, such as "+04".
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((text) => !Number.isNaN(Date.parse(text))),
+);
 const lineItems = v.pipe(
   v.array(v.object({ name, amount: unsignedNumber })),
   v.maxLength(MAX_LINE_ITEM_COUNT),
@@ -44,7 +49,7 @@ const gratuityResult = v.object({
 const calculationFields = {
   id,
   label: name,
-  createdAt: timestamp,
+  createdAt: timestampSchema,
   rulesVersion: unsignedNumber,
   employerAmounts: v.optional(v.record(v.string(), signedNumber)),
 };
@@ -129,7 +134,7 @@ export const reminderSchema: v.GenericSchema<unknown, Reminder> = v.pipe(
     ),
     // A backup omits notificationIds.
     notificationIds: v.optional(v.array(v.string()), () => []),
-    createdAt: timestamp,
+    createdAt: timestampSchema,
   }),
   v.check(({ type, dueDate, dayOfMonth }) =>
     type === 'salary'
@@ -150,8 +155,8 @@ export const settingsSchema: v.GenericSchema<Settings> = v.object({
 export const entitlementSchema: v.GenericSchema<Entitlement> = v.object({
   isPremium: v.boolean(),
   plan: v.picklist([...PLAN_IDS, 'none']),
-  expiresAt: v.nullable(timestamp),
-  lastCheckedAt: timestamp,
+  expiresAt: v.nullable(timestampSchema),
+  lastCheckedAt: timestampSchema,
   hasBeenPremium: v.boolean(),
 });
 

@@ -5,6 +5,7 @@ import {
   REMINDER_KEY_PREFIX,
 } from './persistence/recordFormat';
 import { DEFAULT_PREFERENCES } from './settingsStore';
+import { readUserData } from './userData';
 
 /** `incomplete` means that the records are gone but a preference, notification or file remains. */
 export type DeleteAllOutcome = 'deleted' | 'incomplete' | 'writeFailed';
@@ -17,11 +18,7 @@ export async function deleteAllData(stores: Stores): Promise<DeleteAllOutcome> {
       REMINDER_KEY_PREFIX,
       REMEMBERED_INPUTS_KEY,
     ]);
-    if (outcome === 'deleted') {
-      stores.calculations.getState().readStoredRecords();
-      stores.reminders.getState().readStoredRecords();
-      stores.rememberedInputs.getState().readStoredRecords();
-    }
+    if (outcome === 'deleted') readUserData(stores);
     return outcome;
   });
   if (recordsOutcome === 'writeFailed') return 'writeFailed';
@@ -37,6 +34,8 @@ export async function deleteAllData(stores: Stores): Promise<DeleteAllOutcome> {
       () => false,
     ),
   ]);
+  // Clearing also cancels the notifications of a reminder that was saved while it waited.
+  void requestReconcile();
   return settingsOutcome === 'saved' && areNotificationsCleared && isCacheCleared
     ? 'deleted'
     : 'incomplete';

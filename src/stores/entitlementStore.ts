@@ -86,10 +86,12 @@ export function createEntitlementStore({
       },
 
       async restorePurchases() {
+        const sequenceNumber = ++lastSequenceNumber;
         const answer = await billing.restore().catch(() => null);
         if (!answer) return 'unavailable';
-        await applyStoreAnswer(answer, ++lastSequenceNumber);
-        return answer.isPremium ? 'restored' : 'nothingToRestore';
+        // A restored purchase outranks the queries made meanwhile. An empty answer does not.
+        await applyStoreAnswer(answer, answer.isPremium ? ++lastSequenceNumber : sequenceNumber);
+        return get().isPremium ? 'restored' : 'nothingToRestore';
       },
     };
   });

@@ -1,9 +1,15 @@
 import { getDirection } from '../domain/language';
 import type { Unsubscribe } from '../services/types';
 import type { Stores } from './createStores';
+import { readUserData } from './userData';
 
 /** Reads stored data. After a failure nothing is written or scheduled until a retry succeeds. */
-export async function loadStores(stores: Stores): Promise<void> {
+export function loadStores(stores: Stores): Promise<void> {
+  // Queued, so that a second retry cannot replace a newer write with the text that it read earlier.
+  return stores.enqueueMutation(() => readStores(stores));
+}
+
+async function readStores(stores: Stores): Promise<void> {
   try {
     await stores.repository.load();
   } catch {
@@ -12,9 +18,7 @@ export async function loadStores(stores: Stores): Promise<void> {
   }
   stores.settings.getState().readStoredRecords();
   stores.entitlement.getState().readStoredRecords();
-  stores.rememberedInputs.getState().readStoredRecords();
-  stores.calculations.getState().readStoredRecords();
-  stores.reminders.getState().readStoredRecords();
+  readUserData(stores);
   applyLanguage(stores);
   stores.launch.setState({ status: 'ready' });
 }

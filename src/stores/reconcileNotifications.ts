@@ -1,7 +1,8 @@
+import type { TFunction } from 'i18next';
+
+import type { Language } from '../domain/language';
 import { planNotifications } from '../domain/notificationPlan';
 import { buildNotificationText } from '../domain/notificationText';
-import type { TFunction } from 'i18next';
-import type { Language } from '../domain/language';
 import type { Reminder } from '../domain/reminder';
 import type { Scheduler } from '../services/types';
 

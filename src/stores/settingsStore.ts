@@ -46,7 +46,8 @@ export function createSettingsStore({
       enqueueMutation(async () => {
         const settings = { ...get().settings, ...changes };
         const outcome = await repository.writeRecords([[SETTINGS_KEY, settings]]);
-        if (outcome === 'saved') set({ settings });
+        // refreshTrackingStatus can change the state during the write.
+        if (outcome === 'saved') set({ settings: { ...get().settings, ...changes } });
         return outcome;
       }),
 

@@ -1,5 +1,13 @@
 import * as v from 'valibot';
 
+import {
+  calculationSchema,
+  entitlementSchema,
+  rememberedInputsSchema,
+  reminderSchema,
+  settingsSchema,
+} from '../../domain/recordSchemas';
+
 export const SCHEMA_VERSION = 1;
 
 export const SETTINGS_KEY = 'settings';
@@ -14,6 +22,20 @@ export function getCalculationKey(id: string): string {
 
 export function getReminderKey(id: string): string {
   return REMINDER_KEY_PREFIX + id;
+}
+
+const SCHEMAS_BY_KEY_PREFIX: [string, v.GenericSchema][] = [
+  [CALCULATION_KEY_PREFIX, calculationSchema],
+  [REMINDER_KEY_PREFIX, reminderSchema],
+  [REMEMBERED_INPUTS_KEY, rememberedInputsSchema],
+  [SETTINGS_KEY, settingsSchema],
+  [ENTITLEMENT_KEY, entitlementSchema],
+];
+
+export function isValidRecord(key: string, data: unknown): boolean {
+  return SCHEMAS_BY_KEY_PREFIX.some(
+    ([keyPrefix, schema]) => key.startsWith(keyPrefix) && v.is(schema, data),
+  );
 }
 
 const envelopeSchema = v.object({ schemaVersion: v.literal(SCHEMA_VERSION), data: v.unknown() });

@@ -1,11 +1,13 @@
 import type { GenericSchema } from 'valibot';
 
-import { MAX_STORED_BYTE_COUNT } from '../../constants/limits';
 import type { KeyValueStorage } from '../../services/types';
-import { parseRecord, serializeRecord } from './recordFormat';
+import { exceedsByteLimit } from './byteLimit';
+import { isValidRecord, parseRecord, serializeRecord } from './recordFormat';
+import { createStorageMirror } from './storageMirror';
 
 export type WriteOutcome = 'saved' | 'storageFull' | 'writeFailed';
 export type DeleteOutcome = 'deleted' | 'writeFailed';
+export type RecordEntry = [key: string, data: unknown];
 
 export interface ReadResult<Data> {
   records: Data[];
@@ -17,7 +19,8 @@ export interface RecordRepository {
   load(): Promise<void>;
   /** Validates the loaded records whose keys start with `keyPrefix`. */
   readRecords<Data>(keyPrefix: string, schema: GenericSchema<unknown, Data>): ReadResult<Data>;
-  writeRecords(records: [key: string, data: unknown][]): Promise<WriteOutcome>;
+  /** Writes all of `records` or none. A record that could not be read back fails the write. */
+  writeRecords(records: RecordEntry[]): Promise<WriteOutcome>;
   deleteRecord(key: string): Promise<DeleteOutcome>;
   /** Deletes readable and unreadable records alike. */
   deleteRecordsByPrefix(keyPrefixes: string[]): Promise<DeleteOutcome>;
@@ -28,59 +31,33 @@ export interface RecordRepository {
 const REPLACEMENT_SUFFIX = '.replacement';
 
 export function createRecordRepository(storage: KeyValueStorage): RecordRepository {
-  const storedTexts = new Map<string, string>();
+  const { texts, load, writeEntries, removeKeys } = createStorageMirror(storage);
   const unreadableKeys = new Set<string>();
-  const byteCounts = new Map<string, number>();
 
   function getWritableKey(key: string): string {
     return unreadableKeys.has(key) ? key + REPLACEMENT_SUFFIX : key;
   }
 
   function readRecord<Data>(key: string, schema: GenericSchema<unknown, Data>): Data | null {
-    const record = parseRecord(storedTexts.get(key) ?? '', schema);
+    const record = parseRecord(texts.get(key) ?? '', schema);
     if (record !== null) return record;
     unreadableKeys.add(key);
-    return parseRecord(storedTexts.get(getWritableKey(key)) ?? '', schema);
+    return parseRecord(texts.get(getWritableKey(key)) ?? '', schema);
   }
 
-  /** A write that adds nothing is allowed even when the stored total is above the limit. */
-  function exceedsByteLimit(entries: [string, string][]): boolean {
-    const addedByteCount = entries.reduce(
-      (sum, [key, text]) => sum + countBytes(text) - (byteCounts.get(key) ?? 0),
-      0,
-    );
-    const storedByteCount = [...byteCounts.values()].reduce((sum, count) => sum + count, 0);
-    return addedByteCount > 0 && storedByteCount + addedByteCount > MAX_STORED_BYTE_COUNT;
-  }
-
-  function trackEntry(key: string, text: string): void {
-    storedTexts.set(key, text);
-    byteCounts.set(key, countBytes(text));
-  }
-
-  async function deleteKeys(keys: string[]): Promise<DeleteOutcome> {
-    try {
-      if (keys.length > 0) await storage.multiRemove(keys);
-    } catch {
-      return 'writeFailed';
-    }
-    for (const key of keys) {
-      storedTexts.delete(key);
-      byteCounts.delete(key);
-      unreadableKeys.delete(key);
+  async function deleteKeys(isMatch: (key: string) => boolean): Promise<DeleteOutcome> {
+    if (!(await removeKeys(isMatch))) return 'writeFailed';
+    for (const key of unreadableKeys) {
+      if (isMatch(key)) unreadableKeys.delete(key);
     }
     return 'deleted';
   }
 
   return {
-    async load() {
-      const keys = await storage.getAllKeys();
-      const entries = keys.length > 0 ? await storage.multiGet(keys) : [];
-      for (const [key, text] of entries) trackEntry(key, text ?? '');
-    },
+    load,
 
     readRecords(keyPrefix, schema) {
-      const keys = [...storedTexts.keys()].filter(
+      const keys = [...texts.keys()].filter(
         (key) => key.startsWith(keyPrefix) && !key.endsWith(REPLACEMENT_SUFFIX),
       );
       const records = keys.flatMap((key) => readRecord(key, schema) ?? []);
@@ -88,33 +65,21 @@ export function createRecordRepository(storage: KeyValueStorage): RecordReposito
     },
 
     async writeRecords(records) {
+      if (!records.every(([key, data]) => isValidRecord(key, data))) return 'writeFailed';
       const entries = records.map(([key, data]): [string, string] => [
         getWritableKey(key),
         serializeRecord(data),
       ]);
-      if (exceedsByteLimit(entries)) return 'storageFull';
-      try {
-        if (entries.length > 0) await storage.multiSet(entries);
-      } catch {
-        return 'writeFailed';
-      }
-      for (const [key, text] of entries) trackEntry(key, text);
-      return 'saved';
+      if (exceedsByteLimit(texts, entries)) return 'storageFull';
+      return (await writeEntries(entries)) ? 'saved' : 'writeFailed';
     },
 
-    deleteRecord: (key) => deleteKeys([getWritableKey(key)]),
+    deleteRecord(key) {
+      const writableKey = getWritableKey(key);
+      return deleteKeys((storedKey) => storedKey === writableKey);
+    },
 
     deleteRecordsByPrefix: (keyPrefixes) =>
-      deleteKeys(
-        [...storedTexts.keys()].filter((key) =>
-          keyPrefixes.some((prefix) => key.startsWith(prefix)),
-        ),
-      ),
+      deleteKeys((key) => keyPrefixes.some((prefix) => key.startsWith(prefix))),
   };
-}
-
-const textEncoder = new TextEncoder();
-
-function countBytes(text: string): number {
-  return textEncoder.encode(text).length;
 }
