@@ -52,6 +52,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
     web: { favicon: resolvePath('assets/favicon.png') },
     plugins: [
       resolvePath('plugins/withoutPushEntitlement'),
+      resolvePath('plugins/withSingleTopLaunchMode'),
       resolvePath('plugins/withTextRecognitionModel'),
       [
         'expo-camera',

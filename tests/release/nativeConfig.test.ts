@@ -48,6 +48,14 @@ describe('Android', () => {
     expect(application.$['android:allowBackup']).toBe('false');
   });
 
+  test('returning from a banking app does not close the payment sheet', () => {
+    const mainActivity = application.activity.find(
+      ({ $ }) => $['android:name'] === '.MainActivity',
+    );
+
+    expect(mainActivity.$['android:launchMode']).toBe('singleTop');
+  });
+
   test('right-to-left layout is supported', () => {
     expect(application.$['android:supportsRtl']).toBe('true');
   });
