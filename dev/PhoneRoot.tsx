@@ -1,19 +1,21 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { DevSettings } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { App } from '../src/App';
 import { createPhoneServices } from './createPhoneServices';
-import { SCENARIO_NAMES, type ScenarioName } from './scenarios';
+import { ScenarioMenu } from './ScenarioMenu';
+import type { ScenarioName } from './scenarios';
 
 export function PhoneRoot(): ReactElement {
-  const [scenario, setScenario] = useState<ScenarioName>();
-  const services = useMemo(() => createPhoneServices(scenario), [scenario]);
+  const [launch, setLaunch] = useState(() => ({ id: 0, services: createPhoneServices(undefined) }));
 
-  useEffect(() => {
-    DevSettings.addMenuItem('Scenario: data on this phone', () => setScenario(undefined));
-    for (const name of SCENARIO_NAMES)
-      DevSettings.addMenuItem(`Scenario: ${name}`, () => setScenario(name));
-  }, []);
+  function launchScenario(scenario: ScenarioName | undefined): void {
+    setLaunch({ id: launch.id + 1, services: createPhoneServices(scenario) });
+  }
 
-  return <App key={scenario} services={services} />;
+  return (
+    <>
+      <App key={launch.id} services={launch.services} />
+      <ScenarioMenu onSelect={launchScenario} />
+    </>
+  );
 }

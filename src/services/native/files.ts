@@ -26,7 +26,7 @@ const CACHE_DIRECTORY_NAMES = [
 ];
 
 /** Android takes page margins only from CSS, and iOS from the `margins` option. */
-function createPrintOptions(html: string): FilePrintOptions {
+export function createPrintOptions(html: string): FilePrintOptions {
   const margin = PAGE_MARGIN_POINTS;
   if (Platform.OS === 'android') {
     return {
@@ -43,7 +43,7 @@ function createPrintOptions(html: string): FilePrintOptions {
   };
 }
 
-function prepareExportFile(fileName: string): File {
+export function prepareExportFile(fileName: string): File {
   const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   directory.create({ idempotent: true });
   return new File(directory, fileName);
