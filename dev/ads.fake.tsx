@@ -7,7 +7,11 @@ import type { AdBannerProps, Ads } from '../src/services/types';
 
 export interface FakeAds extends Ads {
   initializeCount: number;
+  /** What initialize resolves to. False stands for a launch offline or without consent. */
+  canRequestAds: boolean;
   shouldFailToLoad: boolean;
+  hasConsentForm: boolean;
+  privacyOptionsOpenCount: number;
   requests: { isPersonalized: boolean }[];
 }
 
@@ -31,11 +35,18 @@ export function createFakeAds(): FakeAds {
 
   const ads: FakeAds = {
     initializeCount: 0,
+    canRequestAds: true,
     shouldFailToLoad: false,
+    hasConsentForm: false,
+    privacyOptionsOpenCount: 0,
     requests: [],
     async initialize() {
       ads.initializeCount++;
-      return true;
+      return ads.canRequestAds;
+    },
+    isPrivacyOptionsRequired: async () => ads.hasConsentForm,
+    async showPrivacyOptions() {
+      ads.privacyOptionsOpenCount++;
     },
     Banner,
   };

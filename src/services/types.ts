@@ -102,6 +102,9 @@ export interface AdBannerProps {
 export interface Ads {
   /** Gathers ad consent and starts the SDK once. Resolves to whether ads may be requested. */
   initialize(): Promise<boolean>;
+  /** True where Google requires a way to reopen its consent form. It does not start the SDK. */
+  isPrivacyOptionsRequired(): Promise<boolean>;
+  showPrivacyOptions(): Promise<void>;
   Banner: ComponentType<AdBannerProps>;
 }
 

@@ -67,6 +67,32 @@ describe('initialize', () => {
   });
 });
 
+describe('privacy options', () => {
+  test.each([
+    ['REQUIRED', true],
+    ['NOT_REQUIRED', false],
+    ['UNKNOWN', false],
+  ])('the requirement status %s maps to %s', async (privacyOptionsRequirementStatus, expected) => {
+    getConsentInfo.mockResolvedValue({ privacyOptionsRequirementStatus });
+
+    expect(await createNativeAds().isPrivacyOptionsRequired()).toBe(expected);
+  });
+
+  test('reading the requirement does not start the SDK', async () => {
+    await createNativeAds().isPrivacyOptionsRequired();
+
+    expect(initializeSdk).not.toHaveBeenCalled();
+  });
+
+  test('showPrivacyOptions opens the privacy options form', async () => {
+    const showForm = jest.spyOn(AdsConsent, 'showPrivacyOptionsForm').mockResolvedValue({});
+
+    await createNativeAds().showPrivacyOptions();
+
+    expect(showForm).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('Banner', () => {
   function renderBanner(props) {
     const { Banner } = createNativeAds();

@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import {
   AdsConsent,
+  AdsConsentPrivacyOptionsRequirementStatus,
   BannerAd,
   BannerAdSize,
   MobileAds,
@@ -20,6 +21,15 @@ async function startSdkWithConsent(): Promise<boolean> {
     await MobileAds().initialize();
   }
   return canRequestAds;
+}
+
+async function isPrivacyOptionsRequired(): Promise<boolean> {
+  const { privacyOptionsRequirementStatus } = await AdsConsent.getConsentInfo();
+  return privacyOptionsRequirementStatus === AdsConsentPrivacyOptionsRequirementStatus.REQUIRED;
+}
+
+async function showPrivacyOptions(): Promise<void> {
+  await AdsConsent.showPrivacyOptionsForm();
 }
 
 export function createNativeAds(): Ads {
@@ -57,5 +67,5 @@ export function createNativeAds(): Ads {
     );
   }
 
-  return { initialize, Banner };
+  return { initialize, isPrivacyOptionsRequired, showPrivacyOptions, Banner };
 }

@@ -71,7 +71,7 @@ export const premium: TranslationOf<typeof english> = {
     unconfirmedMessage:
       'تعذّر التحقّق منها لدى المتجر خلال آخر {{days}}. اتصل بالإنترنت وتأكّد من تاريخ هاتفك لتعود المزايا. كل ما حفظته باقٍ.',
     active: 'مفعّلة',
-    paidUntil: 'مدفوعة حتى {{date}}',
+    periodEnd: 'تنتهي الفترة الحالية في {{date}}.',
     subscriptionMessage: 'يمكنك تغييرها أو إلغاؤها من حسابك في المتجر.',
     lifetimeMessage: 'دفعت مرة واحدة، ولا يلزمك أي تجديد.',
     seePlans: 'عرض الباقات',

@@ -1,4 +1,46 @@
 import type { scanner as english } from '../en/scanner';
 import type { TranslationOf } from '../translationOf';
 
-export const scanner: TranslationOf<typeof english> = {};
+export const scanner: TranslationOf<typeof english> = {
+  title: 'مسح الهوية',
+  framingTitle: 'ضع البطاقة داخل الإطار',
+  framingMessage: 'صوّر الوجه الذي يحمل تاريخ الانتهاء. يمكنك مسح الجواز والإقامة أيضاً.',
+  readingTitle: 'جارٍ قراءة التواريخ',
+  privacyNote: 'تُقرأ الصورة على هاتفك ولا تُحفظ.',
+  takePhoto: 'التقاط صورة',
+  torch: 'الإضاءة',
+  typeDate: 'كتابة التاريخ',
+  scanAgain: 'إعادة المسح',
+  useDate: 'اعتماد التاريخ',
+  datesFound: 'التواريخ المقروءة',
+  confirmTitle: 'هل هذا تاريخ الانتهاء؟',
+  confirmMessage: 'طابِقه مع وثيقتك قبل اعتماده.',
+  chooseTitle: 'ما تاريخ الانتهاء؟',
+  chooseMessage: 'لم نتمكّن من تحديده. اختره من القائمة، أو امسح الوجه الآخر إن لم تجده.',
+  likelyExpiry: 'الأرجح',
+  pastDate: 'تاريخ مضى',
+  messages: {
+    asking: {
+      title: 'اسمح باستخدام الكاميرا',
+      message: 'يلتقط «مستحق» صورة واحدة ليقرأ تاريخ الانتهاء على هاتفك، ثم يحذفها.',
+    },
+    denied: {
+      title: 'إذن الكاميرا غير مفعّل',
+      message: 'اسمح باستخدام الكاميرا من إعدادات هاتفك، أو اكتب التاريخ بنفسك.',
+    },
+    nothingFound: {
+      title: 'لم نجد أي تاريخ',
+      message:
+        'جرّب الوجه الآخر، فتاريخ الانتهاء في الهويات الإماراتية القديمة على ظهر البطاقة فقط. واحرص على إضاءة جيدة دون انعكاس.',
+    },
+    recognizerUnavailable: {
+      title: 'المسح غير جاهز بعد',
+      message:
+        'تعذّرت قراءة النص الآن. ربما لا يزال هاتفك ينزّل ما يلزم لذلك، فاتصل بالإنترنت وأعد المحاولة بعد قليل.',
+    },
+    cameraFailed: {
+      title: 'تعذّر تشغيل الكاميرا',
+      message: 'ربما يستخدمها تطبيق آخر. أغلقه ثم أعد المحاولة.',
+    },
+  },
+};

@@ -68,7 +68,7 @@ export const premium = {
     unconfirmedMessage:
       'It could not be checked with the store in the last {{days}}. Go online and check your phone’s date to get it back. Everything you saved is still here.',
     active: 'Active',
-    paidUntil: 'Paid until {{date}}',
+    periodEnd: 'The current period ends on {{date}}.',
     subscriptionMessage: 'Change or cancel it in your store account.',
     lifetimeMessage: 'Paid once. Nothing renews.',
     seePlans: 'See plans',
