@@ -1,0 +1,84 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { Button, type ButtonProps } from '../../components/Button';
+import { SubmitButton } from '../../components/fields/SubmitButton';
+import { TextField } from '../../components/fields/TextField';
+import { Sheet } from '../../components/Sheet';
+import type { Calculation } from '../../domain/calculation';
+import { getCalculationLabel } from '../../domain/calculationLabel';
+import { createNameSchema, normalizeName } from '../../domain/fieldSchemas';
+import { useCalculations } from '../../hooks/storeSelectors';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useOpenPaywall } from '../../hooks/useOpenPaywall';
+import { useServices } from '../../hooks/useServices';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+
+interface SaveButtonProps extends Pick<ButtonProps, 'style'> {
+  calculation: Calculation;
+  isSaved: boolean;
+}
+
+export function SaveButton({ calculation, isSaved, style }: SaveButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { showSuccess, showWriteError } = useFeedback();
+  const openPaywall = useOpenPaywall();
+  const saveCalculation = useCalculations((state) => state.saveCalculation);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The form outlives the sheet, so the typed label survives the Paywall and a closed sheet.
+  const form = useValidatedForm(object({ label: createNameSchema(t) }), {
+    label: getCalculationLabel(calculation, t),
+  });
+  // The other types' forms have a label field.
+  const shouldAskForLabel = calculation.type === 'net' || calculation.type === 'leave';
+
+  async function saveWithLabel(label: string): Promise<void> {
+    const createdAt = clock.getCurrentTime().toISOString();
+    const outcome = await saveCalculation({ ...calculation, label, createdAt });
+    if (outcome === 'saved') {
+      setIsSheetOpen(false);
+      showSuccess(t('results.savedConfirmation'));
+    } else if (outcome === 'limitReached') {
+      setIsSheetOpen(false);
+      openPaywall('calculations', () => saveWithLabel(label));
+    } else {
+      showWriteError(outcome);
+    }
+  }
+
+  function submitLabel(values: { label: string }): Promise<void> {
+    const label = normalizeName(values.label);
+    const defaultLabel = getCalculationLabel({ ...calculation, label: '' }, t);
+    return saveWithLabel(label === defaultLabel ? '' : label);
+  }
+
+  return (
+    <>
+      <Button
+        label={t(isSaved ? 'results.saved' : 'common.save')}
+        icon={isSaved ? Check : Bookmark}
+        isDisabled={isSaved}
+        onPress={() =>
+          shouldAskForLabel ? setIsSheetOpen(true) : saveWithLabel(calculation.label)
+        }
+        style={style}
+      />
+      {isSheetOpen && (
+        <Sheet title={t('results.labelSheetTitle')} onClose={() => setIsSheetOpen(false)}>
+          <TextField
+            control={form.control}
+            name="label"
+            label={t('forms.label')}
+            hint={t('results.labelHint')}
+            isLast
+          />
+          <SubmitButton form={form} label={t('common.save')} onSubmit={submitLabel} />
+        </Sheet>
+      )}
+    </>
+  );
+}
