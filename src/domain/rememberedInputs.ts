@@ -1,4 +1,5 @@
-import type { PensionBase, PensionScheme } from './calculation';
+import type { GratuityInputs, PensionBase, PensionScheme } from './calculation';
+import { sumDecimals } from './decimal';
 
 export const LEAVE_PERIODS = [
   'sinceStart',
@@ -16,7 +17,7 @@ export interface RememberedInputs {
   transport?: number;
   other?: number;
   startDate?: string;
-  /** Null when the last calculation used that day's date, which does not mean the job ended. */
+  /** The last day of a job that had already ended when it was entered. Otherwise null. */
   endDate?: string | null;
   /** Unpaid days over the whole employment. */
   unpaidLeaveDays?: number;
@@ -27,4 +28,69 @@ export interface RememberedInputs {
   leavePeriod?: LeavePeriod;
   /** The typed first day of the leave year, for customYear. */
   leaveYearStartDate?: string;
+}
+
+const CLEARED_JOB_DETAILS: RememberedInputs = {
+  endDate: null,
+  unpaidLeaveDays: 0,
+  leavePeriod: undefined,
+  leaveYearStartDate: undefined,
+};
+
+/** The start date identifies a job. */
+export function isOtherJob(remembered: RememberedInputs, startDate: string | undefined): boolean {
+  if (remembered.startDate === undefined || startDate === undefined) return false;
+  return startDate !== remembered.startDate;
+}
+
+/**
+ * What to store for a calculation's `entered` values. A new start date clears the details of the
+ * previous job. A reopened calculation of another job stores nothing, so that looking back at an
+ * earlier job does not replace the current one.
+ */
+export function getRememberedChanges(
+  remembered: RememberedInputs,
+  entered: RememberedInputs,
+  reopenedStartDate?: string,
+): RememberedInputs {
+  if (!isOtherJob(remembered, entered.startDate)) return entered;
+  return entered.startDate === reopenedStartDate ? {} : { ...CLEARED_JOB_DETAILS, ...entered };
+}
+
+/**
+ * An end date of `today` or later is only a plan. Storing it would turn it into the end of the job
+ * once it passed. For the same reason, an unedited `reopenedInputs.endDate` is left out.
+ */
+export function toRememberedEmployment(
+  { basicSalary, startDate, endDate, unpaidLeaveDays }: GratuityInputs,
+  today: string,
+  reopenedInputs?: GratuityInputs,
+): RememberedInputs {
+  const employment = { basicSalary, startDate, unpaidLeaveDays };
+  if (startDate === reopenedInputs?.startDate && endDate === reopenedInputs.endDate) {
+    return employment;
+  }
+  return { ...employment, endDate: endDate < today ? endDate : null };
+}
+
+/** Null while the remembered job goes on. */
+export function getPastEndDate({ endDate }: RememberedInputs, today: string): string | null {
+  return endDate && endDate < today ? endDate : null;
+}
+
+export function getAllowanceTotal({
+  housing = 0,
+  transport = 0,
+  other = 0,
+}: RememberedInputs): number {
+  return sumDecimals([housing, transport, other]);
+}
+
+/** Allowances that add up to `total`. Housing and transport are kept if they fit within it. */
+export function splitAllowanceTotal(
+  { housing = 0, transport = 0 }: RememberedInputs,
+  total: number,
+): RememberedInputs {
+  const other = sumDecimals([total, -housing, -transport]);
+  return other >= 0 ? { housing, transport, other } : { housing: 0, transport: 0, other: total };
 }

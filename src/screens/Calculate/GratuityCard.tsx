@@ -1,0 +1,61 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { SummaryCard } from '../../components/SummaryCard';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { CALCULATION_APPEARANCES } from '../../constants/calculationAppearances';
+import { getGratuityStatus } from '../../domain/gratuityStatus';
+import { useRememberedInputs, useSettings, useToday } from '../../hooks/storeSelectors';
+import { useIsStacked } from '../../hooks/useIsStacked';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useTheme } from '../../hooks/useTheme';
+import { AmountVisibilityButton } from './AmountVisibilityButton';
+import { describeGratuityStatus, type GratuityDescription } from './describeGratuityStatus';
+import { GratuityEstimate } from './GratuityEstimate';
+import { GratuityInvitation } from './GratuityInvitation';
+
+function createAccessibilityLabel(title: string, description: GratuityDescription): string {
+  const { caption, figure, badges, basis } = description;
+  return [title, caption, figure.accessibilityLabel, ...badges, basis].join('. ');
+}
+
+export function GratuityCard({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const language = useLanguage();
+  const isStacked = useIsStacked();
+  const isAmountHidden = useSettings((state) => state.settings.isHomeAmountHidden);
+  const status = getGratuityStatus(useRememberedInputs(), useToday());
+  const description = status && describeGratuityStatus(status, { t, language, isAmountHidden });
+  const title = t('calculationTypes.gratuity');
+
+  return (
+    <View>
+      <Touchable
+        aria-label={description ? createAccessibilityLabel(title, description) : undefined}
+        onPress={() => onPress()}
+      >
+        <SummaryCard>
+          <View style={tw`flex-row items-center gap-2.5`}>
+            {!isStacked && <Icon icon={CALCULATION_APPEARANCES.gratuity.icon} color="onSummary" />}
+            <Text variant="heading" color="onSummary" style={tw`flex-1 pe-8`}>
+              {title}
+            </Text>
+            {!isStacked && <Icon icon={ChevronRight} size={20} color="onSummary" isDirectional />}
+          </View>
+          {description ? <GratuityEstimate {...description} /> : <GratuityInvitation />}
+        </SummaryCard>
+      </Touchable>
+      {/* A sibling drawn over the card: screen readers cannot reach a button inside a button. */}
+      {description && (
+        <View style={tw.style('absolute top-[9px]', isStacked ? 'end-2' : 'end-8 me-3')}>
+          <AmountVisibilityButton isHidden={isAmountHidden} />
+        </View>
+      )}
+    </View>
+  );
+}
