@@ -7,7 +7,7 @@ import { REMINDER_ICONS } from '../constants/reminderIcons';
 import { SHORT_PASSPORT_VALIDITY_DAYS } from '../constants/reminders';
 import type { Reminder } from '../domain/reminder';
 import { getDaysLeft, getNextDueDate, getUrgency } from '../domain/reminderDates';
-import { describeDaysLeft, describeReminder } from '../domain/reminderText';
+import { describeDaysLeft, describeReminder, getDisplayTitle } from '../domain/reminderText';
 import { useToday } from '../hooks/storeSelectors';
 import { useLanguage } from '../hooks/useLanguage';
 import { useTheme } from '../hooks/useTheme';
@@ -40,7 +40,7 @@ export function ReminderListItem({
     <ListItem
       icon={REMINDER_ICONS[reminder.type]}
       tone={tone}
-      title={reminder.title}
+      title={getDisplayTitle(reminder, t)}
       subtitle={describeReminder(reminder, getNextDueDate(reminder, today), t, language)}
       trailing={<Badge label={describeDaysLeft(daysLeft, t)} tone={tone} />}
       footer={

@@ -24,6 +24,13 @@ export function listPersonNames(reminders: readonly Reminder[]): string[] {
   return [...namesByKey.values()];
 }
 
+/** Lists the `names` that contain `typedText`, except the one that is already typed in full. */
+export function suggestPersonNames(names: string[], typedText: string): string[] {
+  const typedKey = getPersonKey(typedText);
+  const matchingNames = names.filter((name) => getPersonKey(name).includes(typedKey));
+  return matchingNames.filter((name) => name !== typedText.trim());
+}
+
 /** A person with several residency reminders has kept old ones, so the latest applies. */
 function getResidencyExpiryDates(reminders: readonly Reminder[]): Map<string, string> {
   const expiryDatesByKey = new Map<string, string>();
@@ -50,4 +57,31 @@ export function findShortValidityPassportIds(reminders: readonly Reminder[]): st
       );
     })
     .map((passport) => passport.id);
+}
+
+export interface ResidencyOffer {
+  person: string | undefined;
+  dueDate: string;
+  /** The person's residency reminder, when it expires before `dueDate` and so needs renewing. */
+  outdatedReminder: Reminder | undefined;
+}
+
+/** Null unless `document` is an Emirates ID whose holder has no residency reminder for its date. */
+export function findResidencyOffer(
+  document: Pick<Reminder, 'type' | 'person' | 'dueDate'>,
+  reminders: readonly Reminder[],
+): ResidencyOffer | null {
+  const { type, person, dueDate } = document;
+  if (type !== 'emiratesId' || dueDate === null) return null;
+  const residencies = reminders.filter(
+    (reminder) => reminder.type === 'residency' && isSamePerson(reminder.person, person),
+  );
+  if (residencies.some((residency) => residency.dueDate === dueDate)) return null;
+
+  const expiryDate = getResidencyExpiryDates(residencies).get(getPersonKey(person)) ?? dueDate;
+  const outdatedReminder =
+    expiryDate < dueDate
+      ? residencies.find((residency) => residency.dueDate === expiryDate)
+      : undefined;
+  return { person, dueDate, outdatedReminder };
 }

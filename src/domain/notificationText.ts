@@ -4,7 +4,8 @@ import { isolateText } from './bidi';
 import { formatLongDate } from './formatDate';
 import type { Language } from './language';
 import type { PlannedNotification } from './notificationPlan';
-import type { Reminder } from './reminder';
+import { isDocumentType, type Reminder } from './reminder';
+import { getDisplayTitle } from './reminderText';
 
 export interface NotificationText {
   title: string;
@@ -21,11 +22,11 @@ export function buildNotificationText(
   if (notification.kind === 'refresh' || !reminder) {
     return { title: t('notifications.refreshTitle'), body: t('notifications.refreshBody') };
   }
+  const displayTitle = getDisplayTitle(reminder, t);
   const title = reminder.person
-    ? `${isolateText(reminder.title)} · ${isolateText(reminder.person)}`
-    : reminder.title;
-  const subject =
-    reminder.type === 'salary' || reminder.type === 'custom' ? reminder.type : 'document';
+    ? `${isolateText(displayTitle)} · ${isolateText(reminder.person)}`
+    : displayTitle;
+  const subject = isDocumentType(reminder.type) ? 'document' : reminder.type;
   const date = formatLongDate(notification.dueDate, language);
   const body =
     notification.daysBefore === 0

@@ -2,6 +2,13 @@ export const REMINDER_TYPES = ['emiratesId', 'residency', 'passport', 'salary', 
 
 export type ReminderType = (typeof REMINDER_TYPES)[number];
 
+/** A document has an expiry date, which the scanner can read. */
+export function isDocumentType(
+  type: ReminderType,
+): type is 'emiratesId' | 'residency' | 'passport' {
+  return type !== 'salary' && type !== 'custom';
+}
+
 export interface Reminder {
   id: string;
   type: ReminderType;

@@ -1,15 +1,25 @@
 import type { TFunction } from 'i18next';
 
 import { isolateText } from './bidi';
-import { formatShortDate } from './formatDate';
+import { getDateParts } from './calendarDate';
+import { formatDayAndMonth, formatShortDate } from './formatDate';
 import { formatNumber } from './formatNumber';
-import type { Language } from './language';
+import { LANGUAGES, type Language } from './language';
 import type { Reminder, ReminderType } from './reminder';
 
-export function getDefaultTitle(type: ReminderType, t: TFunction): string {
+export function getDefaultTitle(type: ReminderType, t: TFunction, language?: Language): string {
   return type === 'custom'
-    ? t('reminders.editor.defaultCustomTitle')
-    : t(`reminders.types.${type}`);
+    ? t('reminders.editor.defaultCustomTitle', { lng: language })
+    : t(`reminders.types.${type}`, { lng: language });
+}
+
+/** A default title follows the current language, whichever language it was stored in. */
+export function getDisplayTitle(
+  { type, title }: Pick<Reminder, 'type' | 'title'>,
+  t: TFunction,
+): string {
+  const isDefault = LANGUAGES.some((language) => title === getDefaultTitle(type, t, language));
+  return isDefault ? getDefaultTitle(type, t) : title;
 }
 
 /** `daysLeft` is negative for an overdue reminder. */
@@ -22,12 +32,14 @@ export function describeDaysLeft(daysLeft: number, t: TFunction): string {
 
 /** "Sara · Passport · 14 Aug 2027". The type is omitted where it would repeat the title. */
 export function describeReminder(
-  { type, title, person }: Reminder,
+  reminder: Reminder,
   dueDate: string,
   t: TFunction,
   language: Language,
 ): string {
-  const isTypeShown = type === 'salary' || title !== t(`reminders.types.${type}`);
+  const { type, person } = reminder;
+  const isTypeShown =
+    type === 'salary' || getDisplayTitle(reminder, t) !== getDefaultTitle(type, t);
   const unbreakableDate = formatShortDate(dueDate, language).replace(/ /g, '\u00A0');
   return [
     person && isolateText(person),
@@ -36,4 +48,22 @@ export function describeReminder(
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** Formats sorted `dates` as "28 and 29 Jan". The year is omitted where it is today's. */
+export function formatDateList(
+  dates: string[],
+  today: string,
+  t: TFunction,
+  language: Language,
+): string {
+  const texts = dates.map((date, index) => {
+    const { year, month, day } = getDateParts(date);
+    const nextDate = dates[index + 1];
+    const next = getDateParts(nextDate ?? today);
+    if (year !== next.year) return formatShortDate(date, language);
+    return nextDate && month === next.month ? String(day) : formatDayAndMonth(date, language);
+  });
+  const leadingText = texts.slice(0, -1).join(t('reminders.alerts.dateSeparator'));
+  return [leadingText, texts.at(-1)].filter(Boolean).join(t('reminders.alerts.lastDateSeparator'));
 }

@@ -14,6 +14,9 @@ export function useNotificationTaps(
   useEffect(() => {
     if (!isEnabled) return undefined;
     return services.scheduler.subscribeToTaps((reminderId) => {
+      const params = navigation.getCurrentRoute()?.params;
+      if (params && 'reminderId' in params && params.reminderId === reminderId) return;
+
       // A screen above Home may hold typed text, so it stays open under the reminder.
       const isHomeFocused = navigation.getRootState()?.index === 0;
       if (isHomeFocused) navigation.navigate('Home', { screen: 'Reminders' });

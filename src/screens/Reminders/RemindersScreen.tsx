@@ -1,10 +1,81 @@
-import type { ReactElement } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
+import { IconButton } from '../../components/IconButton';
+import { ScreenFrame } from '../../components/ScreenFrame';
 import { TabHeader } from '../../components/TabHeader';
-import { Screen } from '../../components/Screen';
+import { findShortValidityPassportIds } from '../../domain/familyDocuments';
+import { sortRemindersByDueDate } from '../../domain/reminderDates';
+import { useReminders, useToday } from '../../hooks/storeSelectors';
+import { useTheme } from '../../hooks/useTheme';
+import { FreeReminderCount } from './FreeReminderCount';
+import { PersonFilter } from './PersonFilter';
+import { ReminderRow } from './ReminderRow';
+import { RemindersEmptyState } from './RemindersEmptyState';
+import { RemindersNotices } from './RemindersNotices';
+import { useAddReminder } from './useAddReminder';
+import { usePersonFilter } from './usePersonFilter';
+
+/** One screenful on a tall phone. */
+const INITIAL_ROW_COUNT = 9;
+/** Screenfuls kept mounted, the visible one included. */
+const WINDOW_SIZE = 5;
 
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('tabs.Reminders')} />}>{null}</Screen>;
+  const { tw } = useTheme();
+  const today = useToday();
+  const addReminder = useAddReminder();
+  const reminders = useReminders((state) => state.reminders);
+  const { people, selectedPerson, selectPerson, filteredReminders } = usePersonFilter(reminders);
+  const sortedReminders = useMemo(
+    () => sortRemindersByDueDate(filteredReminders, today),
+    [filteredReminders, today],
+  );
+  const shortValidityIds = useMemo(
+    () => new Set(findShortValidityPassportIds(reminders)),
+    [reminders],
+  );
+
+  return (
+    <ScreenFrame>
+      <TabHeader
+        title={t('tabs.Reminders')}
+        trailing={
+          <IconButton
+            icon={Plus}
+            label={t('reminders.add')}
+            color="onPrimary"
+            backgroundColor="primary"
+            onPress={() => addReminder({ person: selectedPerson ?? undefined })}
+          />
+        }
+      />
+      <FlatList
+        data={sortedReminders}
+        renderItem={({ item }) => (
+          <ReminderRow reminder={item} hasShortValidity={shortValidityIds.has(item.id)} />
+        )}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={WINDOW_SIZE}
+        contentContainerStyle={tw`grow px-5 pb-5 pt-1`}
+        ListHeaderComponent={
+          <>
+            <RemindersNotices />
+            {people.length > 1 && (
+              <PersonFilter
+                people={people}
+                selectedPerson={selectedPerson}
+                onSelect={selectPerson}
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={<RemindersEmptyState onAdd={(type) => addReminder({ type })} />}
+        ListFooterComponent={<FreeReminderCount reminderCount={reminders.length} />}
+      />
+    </ScreenFrame>
+  );
 }

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
+import { FieldFrame } from '../../components/fields/FieldFrame';
+import { addYears } from '../../domain/calendarDate';
+import { getValueOrNull } from '../../domain/fieldSchemas';
+import { formatLongDate } from '../../domain/formatDate';
+import { parseDate } from '../../domain/parseDate';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLanguage } from '../../hooks/useLanguage';
+import { setDueDate, type ReminderFormValues } from './reminderFormSchema';
+
+const RENEWAL_YEAR_COUNTS = [1, 2, 5, 10];
+
+interface RenewalCardProps {
+  form: UseFormReturn<ReminderFormValues>;
+  baseDate: string;
+}
+
+export function RenewalCard({ form, baseDate }: RenewalCardProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const dueDate = getValueOrNull(parseDate(useWatch({ control: form.control, name: 'dueDate' })));
+  const title = t('reminders.renewal.title');
+  useAnnouncement(title);
+  return (
+    <Card>
+      <FieldFrame
+        label={title}
+        hint={t('reminders.renewal.message', { date: formatLongDate(baseDate, language) })}
+      >
+        <ChipGroup role="radiogroup" aria-label={title}>
+          {RENEWAL_YEAR_COUNTS.map((count) => {
+            const renewedDate = addYears(baseDate, count);
+            return (
+              <Chip
+                key={count}
+                role="radio"
+                label={t('reminders.renewal.extension', {
+                  duration: t('units.yearCount', { count }),
+                })}
+                isSelected={renewedDate === dueDate}
+                onPress={() => setDueDate(form, renewedDate)}
+              />
+            );
+          })}
+        </ChipGroup>
+      </FieldFrame>
+    </Card>
+  );
+}
