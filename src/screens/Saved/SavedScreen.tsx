@@ -7,27 +7,42 @@ import { Notice } from '../../components/Notice';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { TabHeader } from '../../components/TabHeader';
 import type { Calculation } from '../../domain/calculation';
-import { useCalculations } from '../../hooks/storeSelectors';
+import { useCalculations, useIsPremium } from '../../hooks/storeSelectors';
 import { useTheme } from '../../hooks/useTheme';
-import { CalculationItem } from './CalculationItem';
+import { CalculationRow } from './CalculationRow';
+import { FreeCalculationCount } from './FreeCalculationCount';
 import { SavedEmptyState } from './SavedEmptyState';
 
-/** One screenful on a regular phone. The list renders the rest after it has appeared. */
-const INITIAL_ROW_COUNT = 8;
+/** One screenful on a regular phone. The list renders further rows after it has appeared. */
+const ROW_BATCH_SIZE = 8;
+/** The screenfuls that stay mounted around the visible rows. The default is 21. */
+const WINDOW_SIZE = 5;
 
 export function SavedScreen(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const isPremium = useIsPremium();
   const calculations = useCalculations((state) => state.calculations);
   const unreadableCount = useCalculations((state) => state.unreadableCount);
+  const [openRowId, setOpenRowId] = useState<string | null>(null);
   const [calculationToDelete, setCalculationToDelete] = useState<Calculation | null>(null);
 
   const renderRow = useCallback<ListRenderItem<Calculation>>(
     ({ item }) => (
-      <CalculationItem calculation={item} onDelete={() => setCalculationToDelete(item)} />
+      <CalculationRow
+        calculation={item}
+        isOpen={item.id === openRowId}
+        onOpenRowChange={setOpenRowId}
+        onDelete={setCalculationToDelete}
+      />
     ),
-    [],
+    [openRowId],
   );
+
+  function closeConfirmation(): void {
+    setCalculationToDelete(null);
+    setOpenRowId(null);
+  }
 
   return (
     <ScreenFrame>
@@ -35,8 +50,12 @@ export function SavedScreen(): ReactElement {
       <FlatList
         data={calculations}
         renderItem={renderRow}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        contentContainerStyle={tw`grow gap-3 px-5 pb-5 pt-1`}
+        initialNumToRender={ROW_BATCH_SIZE}
+        maxToRenderPerBatch={ROW_BATCH_SIZE}
+        windowSize={WINDOW_SIZE}
+        onScrollBeginDrag={() => setOpenRowId(null)}
+        contentContainerStyle={tw`grow px-5 pb-2 pt-1`}
+        ListHeaderComponentStyle={tw`pb-3`}
         ListHeaderComponent={
           unreadableCount > 0 ? (
             <Notice
@@ -47,12 +66,14 @@ export function SavedScreen(): ReactElement {
           ) : null
         }
         ListEmptyComponent={SavedEmptyState}
+        ListFooterComponent={
+          !isPremium && calculations.length > 0 ? (
+            <FreeCalculationCount usedCount={calculations.length} />
+          ) : null
+        }
       />
       {calculationToDelete && (
-        <DeleteCalculationSheet
-          calculation={calculationToDelete}
-          onClose={() => setCalculationToDelete(null)}
-        />
+        <DeleteCalculationSheet calculation={calculationToDelete} onClose={closeConfirmation} />
       )}
     </ScreenFrame>
   );

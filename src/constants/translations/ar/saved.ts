@@ -4,9 +4,9 @@ import type { TranslationOf } from '../translationOf';
 export const saved: TranslationOf<typeof english> = {
   emptyTitle: 'لا توجد حسابات محفوظة بعد',
   emptyMessage: 'احفظ أي نتيجة لتجدها هنا وتقارنها لاحقاً.',
-  freeCount: '{{count}} من {{limit}} مجاناً',
-  freeLimitTitle: 'احفظ أكثر من حساب',
-  freeLimitMessage: 'مع بريميوم تحتفظ بكل حساباتك.',
+  freeCount: 'المحفوظات المجانية: {{usedCount}} من {{maxCount}}',
+  overFreeLimit: 'حساباتك كلها باقية. حفظ المزيد يتطلب بريميوم.',
+  saveMore: 'احفظ المزيد مع بريميوم',
   unreadableTitle_zero: 'لا توجد حسابات تعذّرت قراءتها',
   unreadableTitle_one: 'تعذّرت قراءة حساب واحد',
   unreadableTitle_two: 'تعذّرت قراءة حسابين',

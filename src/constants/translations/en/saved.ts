@@ -1,9 +1,9 @@
 export const saved = {
   emptyTitle: 'No saved calculations yet',
   emptyMessage: 'Save a result to keep it here and compare it later.',
-  freeCount: '{{count}} of {{limit}} free',
-  freeLimitTitle: 'Keep more than one',
-  freeLimitMessage: 'Premium saves all your calculations.',
+  freeCount: '{{usedCount}} of {{maxCount}} free saves used',
+  overFreeLimit: 'You keep all your calculations. Saving more needs Premium.',
+  saveMore: 'Save more with Premium',
   unreadableTitle_one: '{{count}} calculation could not be read',
   unreadableTitle_other: '{{count}} calculations could not be read',
   unreadableMessage: 'Nothing was deleted, and everything else is safe. An app update may help.',
