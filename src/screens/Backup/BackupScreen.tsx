@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { BackupOverview } from './BackupOverview';
+import { BackupRefusal } from './BackupRefusal';
+import { RestorePreview } from './RestorePreview';
+import { useBackupPicker } from './useBackupPicker';
 
+/** No step is a sheet: iOS cannot open the share sheet or the picker while a modal closes. */
 export function BackupScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen header={<Header title={t('appName')} />}>{null}</Screen>;
+  const picker = useBackupPicker();
+  const { selection } = picker;
+  if (selection === null) return <BackupOverview picker={picker} />;
+  if (!selection.ok) return <BackupRefusal cause={selection.errorCode} picker={picker} />;
+  return <RestorePreview backup={selection.value} onClose={picker.clearSelection} />;
 }

@@ -1,4 +1,73 @@
 import type { backup as english } from '../en/backup';
 import type { TranslationOf } from '../translationOf';
 
-export const backup: TranslationOf<typeof english> = { title: 'النسخ الاحتياطي والاستعادة' };
+export const backup: TranslationOf<typeof english> = {
+  title: 'النسخ الاحتياطي والاستعادة',
+  calculations: 'الحسابات',
+  reminders: 'التذكيرات',
+  rememberedInputs: 'أرقامك السابقة',
+  onThisPhone: 'على هذا الهاتف',
+  includesRememberedInputs: 'ومعها آخر راتب وتاريخ التحاق أدخلتهما.',
+  nothingToBackUp: 'لا توجد بيانات لنسخها بعد.',
+  saveTitle: 'نسخة كاملة في ملف واحد',
+  saveMessage: 'بياناتك على هذا الهاتف فقط. احفظ الملف في مكان آخر تحسّباً لفقدانه.',
+  restoreTitle: 'استعدها على أي هاتف',
+  restoreMessage: 'تضيف الاستعادة ما ينقصك ولا تستبدل شيئاً، وتراجع ما ستضيفه أولاً.',
+  salaryNotice: 'يحتوي الملف على أرقام راتبك وهو غير مشفّر، فاحفظه في مكان آمن.',
+  unreadableRecords: 'لا تشمل النسخة العناصر التي تعذّرت قراءتها على هذا الهاتف.',
+  save: 'حفظ نسخة احتياطية',
+  saveFailed: 'تعذّرت مشاركة النسخة. أفرغ بعض المساحة ثم أعد المحاولة.',
+  chooseFile: 'الاستعادة من ملف',
+  chooseAnotherFile: 'اختيار ملف آخر',
+  preview: {
+    createdOn: 'نسخة بتاريخ {{date}}',
+    changes: 'ما ستضيفه الاستعادة',
+    addedCount: 'الجديد: {{number}}',
+    nothingAdded: 'لا شيء',
+    existingCount: 'الموجود لديك: {{number}}',
+    excludedCount: 'المستبعد: {{number}}',
+    inputsAdded: 'مشمولة',
+    inputsAddedMessage: 'آخر راتب وتاريخ التحاق',
+    inputsKeptMessage: 'تبقى أرقام هذا الهاتف',
+    nothingNew: 'لا جديد في هذه النسخة لإضافته.',
+    nothingOverwritten: 'لن يتغيّر شيء على هذا الهاتف ولن يُحذف.',
+    freeLimitTitle: 'بعض العناصر يتطلب بريميوم',
+    freeLimitMessage:
+      'حدّ الباقة المجانية {{calculationLimit}} للحسابات و{{reminderLimit}} للتذكيرات، لذا نبدأ بأحدث حساب وأقرب التذكيرات. احتفظ بالملف لتستعيد البقية مع بريميوم.',
+    seePremium: 'تعرّف على بريميوم',
+    maxLimitTitle: 'لا متّسع لبعض العناصر',
+    maxLimitMessage:
+      'يتّسع التطبيق لـ{{calculationLimit}} حساب و{{reminderLimit}} تذكير. احذف بعضها ثم استعد الملف مرة أخرى.',
+    restore: 'استعادة',
+    restored: 'تمت استعادة النسخة',
+    partlyRestored: 'تمت استعادة جزء من النسخة',
+  },
+  refusal: {
+    nothingChanged: 'لم يتغيّر شيء على هذا الهاتف.',
+    notJson: {
+      title: 'تعذّرت قراءة هذا الملف',
+      message:
+        'إما أنه ملف من نوع آخر، أو أنه حُفظ بترميز غير \u2066UTF-8\u2069. اختر ملف النسخة الاحتياطية الأصلي.',
+    },
+    notBackup: {
+      title: 'هذا الملف ليس نسخة من «مستحق»',
+      message: 'اختر الملف الذي يبدأ اسمه بـ \u2066mustahaq-backup\u2069.',
+    },
+    damaged: {
+      title: 'هذه النسخة تالفة',
+      message: 'جزء منها ناقص أو معدَّل. جرّب الملف الأصلي أو نسخة أخرى.',
+    },
+    newerVersion: {
+      title: 'هذه النسخة من إصدار أحدث',
+      message: 'حدّث التطبيق ثم اختر الملف مرة أخرى.',
+    },
+    tooLarge: {
+      title: 'حجم الملف يتجاوز 5 ميغابايت',
+      message: 'نسخ «مستحق» أصغر من ذلك دائماً. تأكد أنك اخترت الملف الصحيح.',
+    },
+    readFailed: {
+      title: 'تعذّر فتح الملف',
+      message: 'إن كان في التخزين السحابي فنزّله أولاً، وإن عدّلته فاحفظه بترميز \u2066UTF-8\u2069.',
+    },
+  },
+};
