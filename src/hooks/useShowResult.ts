@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { RULES_VERSION } from '../constants/labourLaw';
 import type { Estimate } from '../domain/calculation';
-import type { RememberedInputs } from '../domain/rememberedInputs';
+import { getRememberedChanges, type RememberedInputs } from '../domain/rememberedInputs';
 import { useFeedback } from './useFeedback';
 import { useStores } from './useStores';
 
@@ -11,6 +11,8 @@ interface ResultRequest {
   /** Empty when the user gave none. */
   label: string;
   inputsToRemember: RememberedInputs;
+  /** The start date that the form opened with, when it came from another calculation. */
+  reopenedStartDate?: string;
 }
 
 /** Opens the Result screen with an unsaved calculation, and remembers the form's inputs. */
@@ -19,7 +21,7 @@ export function useShowResult(): (request: ResultRequest) => void {
   const { services, rememberedInputs } = useStores();
   const { showWriteError } = useFeedback();
 
-  return ({ estimate, label, inputsToRemember }) => {
+  return ({ estimate, label, inputsToRemember, reopenedStartDate }) => {
     navigation.navigate('Result', {
       calculation: {
         ...estimate,
@@ -30,11 +32,10 @@ export function useShowResult(): (request: ResultRequest) => void {
       },
       isReadOnly: false,
     });
-    void rememberedInputs
-      .getState()
-      .rememberInputs(inputsToRemember)
-      .then((outcome) => {
-        if (outcome !== 'saved') showWriteError(outcome);
-      });
+    const { rememberedInputs: remembered, rememberInputs } = rememberedInputs.getState();
+    const changes = getRememberedChanges(remembered, inputsToRemember, reopenedStartDate);
+    void rememberInputs(changes).then((outcome) => {
+      if (outcome !== 'saved') showWriteError(outcome);
+    });
   };
 }

@@ -9,6 +9,18 @@ import {
 } from 'react-hook-form';
 import type { ObjectSchema } from 'yup';
 
+import { listFieldErrors } from '../domain/fieldErrors';
+
+const RESOLVER_OPTIONS = { fields: {}, shouldUseNativeValidation: false };
+
+function serializeOtherErrors(errors: unknown, editedName: string | undefined): string {
+  return listFieldErrors(errors)
+    .filter(({ name }) => name !== editedName)
+    .map(({ name, message }) => `${name}: ${message}`)
+    .sort()
+    .join('\n');
+}
+
 /** Validates on mount and on each change. Each field decides when its error becomes visible. */
 export function useValidatedForm<Values extends FieldValues>(
   schema: ObjectSchema<Values>,
@@ -17,7 +29,25 @@ export function useValidatedForm<Values extends FieldValues>(
   // TypeScript cannot reduce yup's inferred type to Values while Values is generic.
   const resolver = yupResolver(schema, {}, { raw: true }) as unknown as Resolver<Values>;
   const form = useForm<Values>({ defaultValues, mode: 'onChange', resolver });
-  const { trigger } = form;
+  const { subscribe, trigger } = form;
+
   useEffect(() => void trigger(), [trigger]);
+
+  // react-hook-form updates only the edited field's error. `trigger` and `deps` update the rest,
+  // but re-render every field, so `trigger` runs only when another field's error is out of date.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        async callback({ name, values, errors: shownErrors }) {
+          const { errors } = await resolver(values, undefined, RESOLVER_OPTIONS);
+          if (serializeOtherErrors(errors, name) !== serializeOtherErrors(shownErrors, name)) {
+            await trigger();
+          }
+        },
+      }),
+    [resolver, subscribe, trigger],
+  );
+
   return form;
 }

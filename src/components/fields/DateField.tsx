@@ -29,12 +29,12 @@ export function DateField<Values extends FieldValues>({
   describeDate,
   ...fieldProps
 }: DateFieldProps<Values>): ReactElement {
-  const { control, name, label, hint, dependentNames } = fieldProps;
+  const { control, name, label, hint } = fieldProps;
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { field } = useController({ control, name, rules: { deps: dependentNames } });
+  const { field } = useController({ control, name });
   const date = getValueOrNull(parseDate(field.value));
   const dateInWords =
     date && [formatLongDate(date, language), describeDate?.(date)].filter(Boolean).join(' · ');
@@ -47,6 +47,7 @@ export function DateField<Values extends FieldValues>({
   function selectDate(selectedDate: string): void {
     setIsPickerOpen(false);
     field.onChange(formatNumericDate(selectedDate));
+    field.onBlur();
   }
 
   return (

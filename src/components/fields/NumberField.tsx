@@ -15,8 +15,14 @@ interface NumberFieldProps<Values extends FieldValues> extends FieldProps<Values
   format: (value: number) => string;
 }
 
-/** Errors that more typing can fix, as in "12," on the way to "12,500". */
-const TRANSIENT_ERROR_CODES = ['empty', 'invalidGrouping'];
+const GROUP_COMPLETIONS = ['0', '00', '000', ',000'];
+
+/** False while more digits can fix the text, as in "12," on the way to "12,500". */
+function isCompleteNumber(text: string, parse: (text: string) => ParseResult<number>): boolean {
+  const result = parse(text);
+  if (result.ok) return result.value > 0;
+  return result.errorCode !== 'empty' && !GROUP_COMPLETIONS.some((end) => parse(text + end).ok);
+}
 
 export function NumberField<Values extends FieldValues>({
   unit,
@@ -40,10 +46,7 @@ export function NumberField<Values extends FieldValues>({
       leading={unitPosition === 'before' && unitText}
       trailing={unitPosition === 'after' && unitText}
       transformEdit={removeGroupingOnEdit}
-      isComplete={(text) => {
-        const result = parse(text);
-        return result.ok ? result.value > 0 : !TRANSIENT_ERROR_CODES.includes(result.errorCode);
-      }}
+      isComplete={(text) => isCompleteNumber(text, parse)}
       formatOnBlur={(text) => {
         const result = parse(text);
         return result.ok ? format(result.value) : text;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Button } from '../Button';
 
@@ -23,5 +23,10 @@ export function SubmitButton<Values extends FieldValues>({
     void form.handleSubmit(onSubmit)();
   }
 
-  return <Button label={label} isDisabled={!isValid} isBusy={isSubmitting} onPress={submitForm} />;
+  // A touch on the disabled button blurs the focused field, which then shows its error.
+  return (
+    <View onTouchEnd={Keyboard.dismiss}>
+      <Button label={label} isDisabled={!isValid} isBusy={isSubmitting} onPress={submitForm} />
+    </View>
+  );
 }

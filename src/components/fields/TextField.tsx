@@ -3,7 +3,6 @@ import {
   useController,
   type Control,
   type FieldPathByValue,
-  type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,8 +27,6 @@ export interface FieldProps<Values extends FieldValues> {
   /** The return key closes the keyboard instead of moving to the next field. */
   isLast?: boolean;
   autoFocus?: boolean;
-  /** Fields whose validity depends on this field's value. */
-  dependentNames?: FieldPath<Values>[];
 }
 
 interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values> {
@@ -53,7 +50,6 @@ export function TextField<Values extends FieldValues>({
   isOptional,
   isLast = false,
   autoFocus,
-  dependentNames,
   keyboardType = 'default',
   weight = 'regular',
   leading,
@@ -70,7 +66,7 @@ export function TextField<Values extends FieldValues>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error, isTouched },
-  } = useController({ control, name, rules: { deps: dependentNames } });
+  } = useController({ control, name });
   const text: string = value;
 
   const isErrorVisible = isEditing ? isComplete(text) : isTouched || text !== '';

@@ -1,10 +1,108 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { CoverageFootnote } from '../../components/CoverageFootnote';
+import { AmountField } from '../../components/fields/AmountField';
+import { CalculatorForm } from '../../components/fields/CalculatorForm';
+import { DayCountField } from '../../components/fields/DayCountField';
+import { EmploymentFields } from '../../components/fields/EmploymentFields';
+import { FieldGroup } from '../../components/fields/FieldGroup';
+import { LabelField } from '../../components/fields/LabelField';
+import { LineItemList } from '../../components/fields/LineItemList';
+import { normalizeName } from '../../domain/fieldSchemas';
+import { splitAllowanceTotal, toRememberedEmployment } from '../../domain/rememberedInputs';
+import { calculateSettlement } from '../../domain/settlement';
+import { useFormDefaults } from '../../hooks/useFormDefaults';
+import { useShowResult } from '../../hooks/useShowResult';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import type { RootScreenProps } from '../../navigation/routes';
+import { NoticePayerQuestion } from './NoticePayerQuestion';
+import {
+  createSettlementFormSchema,
+  toSettlementFormValues,
+  toSettlementInputs,
+  type SettlementFormValues,
+} from './settlementFormSchema';
 
-export function SettlementFormScreen(): ReactElement {
+const LINE_ITEM_LIST_NAMES = ['additions', 'deductions'] as const;
+
+export function SettlementFormScreen({
+  route: { params },
+}: RootScreenProps<'SettlementForm'>): ReactElement {
   const { t } = useTranslation();
-  return <Screen header={<Header title={t('appName')} />}>{null}</Screen>;
+  const defaults = useFormDefaults();
+  const showResult = useShowResult();
+  const form = useValidatedForm(
+    createSettlementFormSchema(t),
+    toSettlementFormValues(defaults, params?.inputs, params?.label),
+  );
+  const { control } = form;
+
+  function showSettlement(values: SettlementFormValues): void {
+    const inputs = toSettlementInputs(values);
+    showResult({
+      estimate: { type: 'settlement', inputs, result: calculateSettlement(inputs) },
+      label: normalizeName(values.label),
+      inputsToRemember: {
+        ...toRememberedEmployment(inputs, defaults.today, params?.inputs),
+        ...splitAllowanceTotal(defaults.remembered, inputs.monthlyAllowanceTotal),
+      },
+      reopenedStartDate: params?.inputs.startDate,
+    });
+  }
+
+  return (
+    <CalculatorForm type="settlement" form={form} onCalculate={showSettlement}>
+      <FieldGroup title={t('forms.settlement.jobTitle')} isFirst>
+        <EmploymentFields
+          defaults={params ? null : defaults}
+          allowanceField={
+            <AmountField
+              control={control}
+              name="monthlyAllowanceTotal"
+              label={t('forms.settlement.allowanceTotal')}
+              hint={t('forms.settlement.allowanceTotalHint')}
+            />
+          }
+        />
+      </FieldGroup>
+      <FieldGroup title={t('forms.settlement.owedTitle')}>
+        <DayCountField
+          control={control}
+          name="unusedLeaveDays"
+          label={t('forms.settlement.unusedLeaveDays')}
+          hint={t('forms.settlement.unusedLeaveDaysHint')}
+          allowFraction
+        />
+        <DayCountField
+          control={control}
+          name="unpaidSalaryDays"
+          label={t('forms.settlement.unpaidSalaryDays')}
+          hint={t('forms.settlement.unpaidSalaryDaysHint')}
+          allowFraction
+        />
+      </FieldGroup>
+      <FieldGroup title={t('forms.settlement.noticeTitle')}>
+        <DayCountField
+          control={control}
+          name="unservedNoticeDays"
+          label={t('forms.settlement.unservedNoticeDays')}
+          hint={t('forms.settlement.unservedNoticeDaysHint')}
+          isLast
+        />
+        <NoticePayerQuestion />
+      </FieldGroup>
+      {LINE_ITEM_LIST_NAMES.map((name) => (
+        <FieldGroup
+          key={name}
+          title={t(`forms.settlement.${name}Title`)}
+          description={t(`forms.settlement.${name}Description`)}
+        >
+          <LineItemList name={name} />
+        </FieldGroup>
+      ))}
+      <LabelField />
+      <CoverageFootnote />
+    </CalculatorForm>
+  );
 }

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { addDays } from '../../domain/calendarDate';
+import type { EmploymentValues } from '../../domain/employmentSchema';
+import { toDateText } from '../../domain/fieldText';
+import { useToday } from '../../hooks/storeSelectors';
+import { useTheme } from '../../hooks/useTheme';
+import { Chip } from '../Chip';
+import { ChipGroup } from '../ChipGroup';
+
+const SHORTCUTS = [
+  { labelKey: 'forms.today', dayCount: 0 },
+  { labelKey: 'forms.in30Days', dayCount: 30 },
+  { labelKey: 'forms.in90Days', dayCount: 90 },
+] as const;
+
+export function EndDateShortcuts(): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const today = useToday();
+  const { setValue } = useFormContext<EmploymentValues>();
+
+  function setEndDate(date: string): void {
+    setValue('endDate', toDateText(date), { shouldValidate: true, shouldTouch: true });
+  }
+
+  return (
+    <ChipGroup style={tw`-mt-1.5`}>
+      {SHORTCUTS.map(({ labelKey, dayCount }) => (
+        <Chip
+          key={labelKey}
+          label={t(labelKey)}
+          onPress={() => setEndDate(addDays(today, dayCount))}
+        />
+      ))}
+    </ChipGroup>
+  );
+}

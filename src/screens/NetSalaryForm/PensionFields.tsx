@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { PercentageField } from '../../components/fields/PercentageField';
+import { SwitchField } from '../../components/fields/SwitchField';
+import type { NetSalaryFormValues } from './netSalaryFormSchema';
+import { PensionBaseQuestion } from './PensionBaseQuestion';
+import { PensionSchemeField } from './PensionSchemeField';
+
+export function PensionFields(): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<NetSalaryFormValues>();
+  const isPensionOn = useWatch({ control, name: 'pensionOn' });
+  return (
+    <>
+      <SwitchField
+        control={control}
+        name="pensionOn"
+        label={t('forms.pension.title')}
+        description={t('forms.pension.description')}
+      />
+      {isPensionOn && (
+        <>
+          <PensionSchemeField />
+          <PercentageField
+            control={control}
+            name="pensionRate"
+            label={t('forms.pension.rate')}
+            hint={t('forms.pension.rateHint')}
+            isLast
+          />
+          <PensionBaseQuestion />
+        </>
+      )}
+    </>
+  );
+}
