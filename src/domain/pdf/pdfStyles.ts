@@ -112,6 +112,11 @@ export const PDF_STYLES = html`<style>
   .total {
     break-before: avoid;
   }
+  .working,
+  .note {
+    display: inline-block;
+    margin-inline-end: 8pt;
+  }
   .end {
     text-align: end;
   }

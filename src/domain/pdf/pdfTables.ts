@@ -15,8 +15,8 @@ function renderRow({ kind, label, value, working, notes = [] }: SummaryRow): Mar
   return html`<tr class="${kind}">
     <th scope="row"><bdi>${label}</bdi></th>
     <td>
-      <p>${working}</p>
-      ${notes.map((note) => html`<p class="muted"><small>${note}</small></p>`)}
+      ${working && html`<span class="working">${working}</span>`}
+      ${notes.map((note) => html`<small class="note muted">${note}</small>`)}
     </td>
     <td class="end">${value}</td>
   </tr>`;

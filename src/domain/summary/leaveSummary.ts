@@ -83,7 +83,7 @@ export function buildLeaveSummary(
       describeDate(t('forms.startDate'), inputs.startDate, localization),
       isLeaveYear &&
         describeDate(t('results.leave.leaveYearStartDate'), periodStartDate, localization),
-      describeDate(t('results.leave.asOfDate'), inputs.asOfDate, localization),
+      describeDate(t('forms.asOfDate'), inputs.asOfDate, localization),
       unpaidLeaveDays > 0 &&
         describeDays(t('forms.unpaidLeaveDays'), unpaidLeaveDays, localization),
     ]),

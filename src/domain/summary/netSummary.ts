@@ -43,7 +43,7 @@ function buildPensionRow(
   const base = formatCompactAmount(getContributionSalary(inputs));
   return {
     kind: 'term',
-    label: t('results.net.pension'),
+    label: t('forms.pension.title'),
     value: formatRowAmount(-pension, localization),
     working: formatFormula(`${base} × ${formatRate(inputs)}`, localization),
     notes: [
@@ -107,14 +107,14 @@ export function buildNetSummary(
     inputs: listPresent([
       describeAmount(t('forms.basicSalary'), inputs.basic, localization),
       ...ALLOWANCE_NAMES.filter((name) => inputs[name] > 0).map((name) =>
-        describeAmount(t(`results.net.${name}`), inputs[name], localization),
+        describeAmount(t(`forms.net.${name}`), inputs[name], localization),
       ),
       inputs.pensionOn && {
-        label: t('results.net.pensionRate'),
+        label: t('forms.pension.rate'),
         value: formatFormula(formatRate(inputs), localization),
       },
     ]),
-    citations: inputs.pensionOn ? [formatCitation(t('results.net.pension'), reference, t)] : [],
+    citations: inputs.pensionOn ? [formatCitation(t('forms.pension.title'), reference, t)] : [],
     coverage: t('results.net.coverage'),
     disclaimer: t('results.net.disclaimer'),
   };

@@ -34,7 +34,7 @@ export function listItemLines(
 ): ResultLine[] {
   return items.map(({ name, amount }, index) => ({
     id: `${kind}:${index}`,
-    label: name === '' ? t(`results.settlement.${kind}`, { number: index + 1 }) : name,
+    label: name === '' ? t(`forms.lineItems.${kind}s.name`, { number: index + 1 }) : name,
     amount,
     isDeduction: kind === 'deduction',
   }));

@@ -74,12 +74,12 @@ export function buildSettlementSummary(
       ...gratuity.inputs,
       inputs.monthlyAllowanceTotal > 0 &&
         describeAmount(
-          t('results.settlement.allowances'),
+          t('forms.settlement.allowanceTotal'),
           inputs.monthlyAllowanceTotal,
           localization,
         ),
       ...DAY_COUNT_INPUTS.filter((name) => inputs[name] > 0).map((name) =>
-        describeDays(t(`results.settlement.${name}`), inputs[name], localization),
+        describeDays(t(`forms.settlement.${name}`), inputs[name], localization),
       ),
     ]),
     citations: listPresent([

@@ -44,13 +44,18 @@ export function ExportPdfButton({ calculation, style }: ExportPdfButtonProps): R
     }
   }
 
+  function requestExport(): void {
+    if (checkPremium()) void exportPdf();
+    else openPaywall('pdf', exportPdf);
+  }
+
   return (
     <Button
       label={t('results.exportPdf')}
       icon={Share}
       variant="secondary"
       isBusy={isExporting}
-      onPress={() => (checkPremium() ? exportPdf() : openPaywall('pdf', exportPdf))}
+      onPress={requestExport}
       style={style}
     />
   );

@@ -56,15 +56,18 @@ export function SaveButton({ calculation, isSaved, style }: SaveButtonProps): Re
     return saveWithLabel(label === defaultLabel ? '' : label);
   }
 
+  function requestSave(): void {
+    if (shouldAskForLabel) setIsSheetOpen(true);
+    else void saveWithLabel(calculation.label);
+  }
+
   return (
     <>
       <Button
         label={t(isSaved ? 'results.saved' : 'common.save')}
         icon={isSaved ? Check : Bookmark}
         isDisabled={isSaved}
-        onPress={() =>
-          shouldAskForLabel ? setIsSheetOpen(true) : saveWithLabel(calculation.label)
-        }
+        onPress={requestSave}
         style={style}
       />
       {isSheetOpen && (

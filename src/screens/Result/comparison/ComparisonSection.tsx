@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListItem } from '../../../components/ListItem';
-import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import type { EmployerAmounts } from '../../../domain/calculation';
 import type { EmployerComparison } from '../../../domain/summary/employerComparison';
@@ -35,10 +34,7 @@ export function ComparisonSection({
         />
       ) : (
         <Section title={t('results.comparison.title')}>
-          <ComparisonCard rows={rows} onEdit={() => setIsEditing(true)} />
-          {findings.map((finding) => (
-            <Notice key={finding.title} {...finding} />
-          ))}
+          <ComparisonCard rows={rows} findings={findings} onEdit={() => setIsEditing(true)} />
         </Section>
       )}
       {isEditing && (
