@@ -5,7 +5,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { Text } from '../Text';
 
 interface FieldGroupProps {
-  title: string;
+  title?: string;
   description?: string;
   /** Leaves out the line that separates a group from what precedes it. */
   isFirst?: boolean;
@@ -21,16 +21,18 @@ export function FieldGroup({
   const { tw } = useTheme();
   return (
     <View style={tw.style('gap-4', !isFirst && 'mt-1 border-t border-border pt-4')}>
-      <View>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        {description !== undefined && (
-          <Text variant="caption" color="textMuted">
-            {description}
+      {title !== undefined && (
+        <View>
+          <Text role="heading" variant="heading">
+            {title}
           </Text>
-        )}
-      </View>
+          {description !== undefined && (
+            <Text variant="caption" color="textMuted">
+              {description}
+            </Text>
+          )}
+        </View>
+      )}
       {children}
     </View>
   );

@@ -45,7 +45,7 @@ export const LineItemRow = memo(function LineItemRow({
           placeholder={t(`forms.lineItems.${listName}.placeholder`)}
         />
       </View>
-      <View style={!isStacked && tw`flex-1`}>
+      <View style={!isStacked && tw`min-w-38 flex-1`}>
         <AmountField
           control={control}
           name={`${listName}.${index}.amount`}

@@ -56,13 +56,19 @@ function describeTotal(
   total: number,
   { t, language, isAmountHidden }: DescriptionOptions,
 ): FigureDescription {
-  const value = isAmountHidden ? MASKED_AMOUNT : formatAmount(total);
-  const unit = t('units.currency');
+  if (isAmountHidden) {
+    return {
+      value: MASKED_AMOUNT,
+      unit: '',
+      unitPosition: 'after',
+      accessibilityLabel: t('home.amountHidden'),
+    };
+  }
   return {
-    value,
-    unit,
+    value: formatAmount(total),
+    unit: t('units.currency'),
     unitPosition: language === 'ar' ? 'after' : 'before',
-    accessibilityLabel: isAmountHidden ? t('home.amountHidden') : formatMoney(total, language),
+    accessibilityLabel: formatMoney(total, language),
   };
 }
 

@@ -36,7 +36,6 @@ export function LeavePeriodQuestion(): ReactElement | null {
         control={control}
         name="period"
         label={t('forms.leave.periodQuestion')}
-        hint={t('forms.leave.periodHint')}
         choices={options.map(({ period, firstDate }) => ({
           value: period,
           title: t(`forms.leave.periods.${period}`),

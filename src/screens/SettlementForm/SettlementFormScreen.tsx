@@ -101,8 +101,10 @@ export function SettlementFormScreen({
           <LineItemList name={name} />
         </FieldGroup>
       ))}
-      <LabelField />
-      <CoverageFootnote />
+      <FieldGroup>
+        <LabelField />
+        <CoverageFootnote />
+      </FieldGroup>
     </CalculatorForm>
   );
 }

@@ -63,7 +63,6 @@ export const forms: TranslationOf<typeof english> = {
   },
   leave: {
     periodQuestion: 'عن أي فترة تحسب إجازتك؟',
-    periodHint: 'اختر الفترة التي تعرف عدد أيام إجازتك فيها.',
     periodMissing: 'اختر الفترة التي تحسب عنها.',
     periods: {
       calendarYear: 'السنة الميلادية الحالية',

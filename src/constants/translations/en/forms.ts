@@ -54,13 +54,12 @@ export const forms = {
     baseHint: 'The two give different amounts. Your payslip shows which one applies.',
     baseMissing: 'Choose the salary your pension is based on.',
     basicAndHousing: 'Basic and housing',
-    basicAndHousingDescription: 'Other allowances left out',
+    basicAndHousingDescription: 'No other allowances',
     contractSalary: 'Whole contract salary',
     contractSalaryDescription: 'The private-sector rule, on AED {{min}} to {{max}}',
   },
   leave: {
     periodQuestion: 'Which days are you counting?',
-    periodHint: 'Choose the period for which you know how many days you took.',
     periodMissing: 'Choose which days you are counting.',
     periods: {
       calendarYear: 'This calendar year',
@@ -89,7 +88,7 @@ export const forms = {
     unusedLeaveDays: 'Unused leave days',
     unusedLeaveDaysHint: 'Paid on your basic salary.',
     unpaidSalaryDays: 'Days of salary still owed',
-    unpaidSalaryDaysHint: 'Calendar days since the period that your last salary covered.',
+    unpaidSalaryDaysHint: 'Calendar days not covered by your last salary.',
     noticeTitle: 'Notice',
     unservedNoticeDays: 'Notice days not served',
     unservedNoticeDaysHint: 'Leave this empty if the whole notice period is served.',

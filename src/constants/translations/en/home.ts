@@ -1,10 +1,10 @@
 export const home = {
-  firstUseTitle: 'See what you have earned',
-  firstUseMessage: 'Two details are enough: your basic salary and your start date.',
+  firstUseTitle: 'What are you due?',
+  firstUseMessage: 'All it takes is your salary and start date.',
   firstUseAction: 'Get my estimate',
   todayCaption: 'If today were your last day · estimate',
   endedCaption: 'Final estimate · job ended {{date}}',
-  countdownCaption: 'Until you qualify',
+  countdownCaption: 'Time until you qualify',
   countdownUnit_one: 'day',
   countdownUnit_other: 'days',
   eligibleOn: 'One year on {{date}}',
@@ -25,5 +25,5 @@ export const home = {
   leavingSubtitle: 'Check your final settlement',
   nextReminder: 'Next reminder',
   noReminderTitle: 'Nothing due yet',
-  noReminderSubtitle: 'Get an alert before a document expires',
+  noReminderSubtitle: 'Add a document’s expiry date',
 } as const;
