@@ -17,11 +17,13 @@ const calendarDate = v.pipe(
   v.string(),
   v.check((text) => isCalendarDate(text)),
 );
-// isoTimestamp alone accepts UTC offsets that Date cannot parse, such as "+04".
 export const timestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
+  // isoTimestamp accepts offsets that Date cannot parse, such as "+04".
   v.check((text) => !Number.isNaN(Date.parse(text))),
+  // Timestamps are sorted as strings, which requires UTC.
+  v.transform((text) => new Date(text).toISOString()),
 );
 const lineItems = v.pipe(
   v.array(v.object({ name, amount: unsignedNumber })),

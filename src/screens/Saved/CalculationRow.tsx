@@ -23,7 +23,12 @@ export const CalculationRow = memo(function CalculationRow({
     (shouldOpen: boolean) => onOpenRowChange(shouldOpen ? id : null),
     [id, onOpenRowChange],
   );
-  const requestDeletion = (): void => onDelete(calculation);
+
+  function requestDeletion(): void {
+    onOpenRowChange(null);
+    onDelete(calculation);
+  }
+
   return (
     <SwipeableRow
       testId={id}

@@ -39,11 +39,6 @@ export function SavedScreen(): ReactElement {
     [openRowId],
   );
 
-  function closeConfirmation(): void {
-    setCalculationToDelete(null);
-    setOpenRowId(null);
-  }
-
   return (
     <ScreenFrame>
       <TabHeader title={t('tabs.Saved')} />
@@ -73,7 +68,10 @@ export function SavedScreen(): ReactElement {
         }
       />
       {calculationToDelete && (
-        <DeleteCalculationSheet calculation={calculationToDelete} onClose={closeConfirmation} />
+        <DeleteCalculationSheet
+          calculation={calculationToDelete}
+          onClose={() => setCalculationToDelete(null)}
+        />
       )}
     </ScreenFrame>
   );
