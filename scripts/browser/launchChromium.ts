@@ -20,5 +20,7 @@ function findChromium(): string {
 }
 
 export function launchChromium(): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromium(), args: ['--disable-quic'] });
+  // Without a graphics card, Chromium emulates one, which is far slower than drawing on the CPU.
+  const args = ['--disable-gpu', '--disable-gpu-rasterization', '--disable-quic'];
+  return chromium.launch({ executablePath: findChromium(), args });
 }
