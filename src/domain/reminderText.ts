@@ -50,19 +50,21 @@ export function describeReminder(
     .join(' · ');
 }
 
-/** Formats sorted `dates` as "28 and 29 Jan". The year is omitted where it is today's. */
+/** Formats sorted `dates` as "28 and 29 Jan" or "30 Jan and 5 Feb", without the year of `today`. */
 export function formatDateList(
   dates: string[],
   today: string,
   t: TFunction,
   language: Language,
 ): string {
+  const monthKeys = dates.map(getDateParts).map(({ year, month }) => `${year}-${month}`);
+  const isSingleMonth = new Set(monthKeys).size === 1;
   const texts = dates.map((date, index) => {
-    const { year, month, day } = getDateParts(date);
+    const { year, day } = getDateParts(date);
     const nextDate = dates[index + 1];
-    const next = getDateParts(nextDate ?? today);
-    if (year !== next.year) return formatShortDate(date, language);
-    return nextDate && month === next.month ? String(day) : formatDayAndMonth(date, language);
+    if (nextDate && isSingleMonth) return String(day);
+    const isYearImplied = year === getDateParts(nextDate ?? today).year;
+    return isYearImplied ? formatDayAndMonth(date, language) : formatShortDate(date, language);
   });
   const leadingText = texts.slice(0, -1).join(t('reminders.alerts.dateSeparator'));
   return [leadingText, texts.at(-1)].filter(Boolean).join(t('reminders.alerts.lastDateSeparator'));

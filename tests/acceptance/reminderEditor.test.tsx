@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import * as reminderFormSchema from '../../src/screens/ReminderEditor/reminderFormSchema';
 import {
   buyLifetimePlan,
   pickOption,
@@ -106,6 +107,17 @@ describe('a new reminder', () => {
 
     expect(screen.getByRole('button', { name: /Visa/ })).toHaveTextContent(/1 Mar 2028/);
   });
+});
+
+test('typing does not render the whole form again', async () => {
+  const createSchema = jest.spyOn(reminderFormSchema, 'createReminderFormSchema');
+  await openNewReminder('Passport');
+  expect(createSchema).toHaveBeenCalled();
+  createSchema.mockClear();
+
+  await fillFields({ Title: 'Travel', Person: 'Sara', 'Expiry date': '14082027' });
+
+  expect(createSchema).not.toHaveBeenCalled();
 });
 
 describe('changing the type', () => {

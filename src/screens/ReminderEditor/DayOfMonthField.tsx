@@ -1,4 +1,4 @@
-import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +32,7 @@ export function DayOfMonthField({
   return (
     <PickerField
       label={t('reminders.editor.dayOfMonth')}
-      icon={CalendarSync}
+      icon={CalendarDays}
       hint={hintLines.filter(Boolean).join('\n')}
       values={DAYS_OF_MONTH}
       selectedValue={field.value}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
@@ -12,6 +13,7 @@ import { formatLongDate } from '../../domain/formatDate';
 import { parseDate } from '../../domain/parseDate';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useTheme } from '../../hooks/useTheme';
 import { setDueDate, type ReminderFormValues } from './reminderFormSchema';
 
 const RENEWAL_YEAR_COUNTS = [1, 2, 5, 10];
@@ -23,6 +25,7 @@ interface RenewalCardProps {
 
 export function RenewalCard({ form, baseDate }: RenewalCardProps): ReactElement {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const language = useLanguage();
   const dueDate = getValueOrNull(parseDate(useWatch({ control: form.control, name: 'dueDate' })));
   const title = t('reminders.renewal.title');
@@ -37,15 +40,16 @@ export function RenewalCard({ form, baseDate }: RenewalCardProps): ReactElement 
           {RENEWAL_YEAR_COUNTS.map((count) => {
             const renewedDate = addYears(baseDate, count);
             return (
-              <Chip
-                key={count}
-                role="radio"
-                label={t('reminders.renewal.extension', {
-                  duration: t('units.yearCount', { count }),
-                })}
-                isSelected={renewedDate === dueDate}
-                onPress={() => setDueDate(form, renewedDate)}
-              />
+              <View key={count} style={tw`min-w-[40%] max-w-full grow`}>
+                <Chip
+                  role="radio"
+                  label={t('reminders.renewal.extension', {
+                    duration: t('units.yearCount', { count }),
+                  })}
+                  isSelected={renewedDate === dueDate}
+                  onPress={() => setDueDate(form, renewedDate)}
+                />
+              </View>
             );
           })}
         </ChipGroup>

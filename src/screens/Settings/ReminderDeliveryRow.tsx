@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Footnote } from '../../components/Footnote';
 import { ListItem } from '../../components/ListItem';
-import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useExternalLinks } from '../../hooks/useExternalLinks';
@@ -36,7 +36,9 @@ export function ReminderDeliveryRow({
       {isSheetOpen && (
         <Sheet title={title} onClose={() => setIsSheetOpen(false)}>
           <Text color="textMuted">{t(`reminders.delivery.${topic}.message`)}</Text>
-          <Notice tone="primary" message={t(`reminders.delivery.${topic}.instruction`)} />
+          <Card>
+            <Text weight="medium">{t(`reminders.delivery.${topic}.instruction`)}</Text>
+          </Card>
           <Footnote message={footnote} />
           <Button label={t('common.openSettings')} onPress={openSystemSettings} />
         </Sheet>

@@ -3,7 +3,7 @@ import type { TranslationOf } from '../translationOf';
 
 export const reminders: TranslationOf<typeof english> = {
   add: 'إضافة تذكير',
-  scanId: 'مسح الوثيقة',
+  scanId: 'مسح الهوية',
   types: {
     emiratesId: 'الهوية الإماراتية',
     residency: 'الإقامة',
@@ -71,12 +71,12 @@ export const reminders: TranslationOf<typeof english> = {
     nextPayDay: 'القادم: {{date}}',
     shortMonths: 'في الأشهر الأقصر يُعتمد آخر يوم منها.',
     offsets: 'ذكّرني قبل الموعد',
-    onTheDay: 'في اليوم نفسه',
+    onTheDay: 'يوم الموعد',
     offsetRequired: 'اختر تنبيهاً واحداً على الأقل.',
     saved: 'تم حفظ التذكير',
   },
   alerts: {
-    next: 'التنبيه القادم: {{date}}، {{time}} صباحاً',
+    next: 'التنبيه القادم: {{date}}، {{time}} ص',
     later: 'ثم في {{dates}}.',
     dateSeparator: ' و',
     lastDateSeparator: ' و',
@@ -123,7 +123,7 @@ export const reminders: TranslationOf<typeof english> = {
       subtitle: 'يوقف أندرويد التطبيقات غير المستخدمة',
       message: 'يوقف أندرويد أي تطبيق لم تفتحه بضعة أشهر، فتتوقف تنبيهاته.',
       instruction: 'في إعدادات «مستحق»، عطّل خيار «إيقاف نشاط التطبيق مؤقتاً عند عدم استخدامه».',
-      footnote: 'إن تركته مفعّلاً، فسيطلب منك «مستحق» فتحه بعد {{dayCount}} يوماً من آخر استخدام.',
+      footnote: 'وللاحتياط، يطلب منك «مستحق» فتحه بعد {{dayCount}} يوماً من آخر استخدام.',
     },
     exactAlarms: {
       title: 'تنبيهات في موعدها',

@@ -111,7 +111,7 @@ export const reminders = {
         'Android pauses an app that you have not opened for a few months, and its alerts stop.',
       instruction: 'In the settings for Mustahaq, turn off “Pause app activity if unused”.',
       footnote:
-        'If you leave it on, Mustahaq asks you to open it after {{dayCount}} days without a visit.',
+        'To be safe, Mustahaq also asks you to open it after {{dayCount}} days without a visit.',
     },
     exactAlarms: {
       title: 'Get alerts on time',
