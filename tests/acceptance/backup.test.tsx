@@ -174,7 +174,7 @@ describe('restoring', () => {
 
 describe('refusals', () => {
   test.each([
-    ['This file cannot be read as a backup', '%PDF-1.7'],
+    ['This file cannot be read', '%PDF-1.7'],
     ['This is not a Mustahaq backup', '{"contacts":[]}'],
     ['This backup is damaged', BACKUP_TEXT.replace('"2027-11-02"', '"2027-11-31"')],
     ['This backup is from a newer version', BACKUP_TEXT.replace('"version":1', '"version":2')],

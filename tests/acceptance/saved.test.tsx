@@ -121,7 +121,7 @@ test('a failed deletion is reported and keeps the calculation', async () => {
 
 test.each([
   ['freeAtLimits', '1 of 1 free saves used'],
-  ['lapsed', 'You keep all your calculations. Saving more needs Premium.'],
+  ['lapsed', 'Everything you saved stays here.'],
 ])('in the %s scenario the list says "%s"', async (scenario, expectedText) => {
   await openSavedTab({ scenario });
 
@@ -131,13 +131,13 @@ test.each([
 test('a premium user sees no offer to save more', async () => {
   await openSavedTab({ scenario: 'premium' });
 
-  expect(screen.queryByText('Save more with Premium')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Keep more with Premium')).not.toBeOnTheScreen();
 });
 
 test('the offer to save more opens the Paywall', async () => {
   await openSavedTab({ scenario: 'freeAtLimits' });
 
-  await press('Save more with Premium');
+  await press('Keep more with Premium');
 
   expect(screen.getByRole('radio', { name: /Lifetime/ })).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ async function swipeNetSalaryRow(app: PreviewPage): Promise<void> {
   await app.page.mouse.down();
   await app.page.mouse.move(endX, box.y + box.height / 2, { steps: 12 });
   await app.page.mouse.up();
-  await app.findControl(app.t('common.delete'));
+  await app.waitForText(app.t('common.delete'));
 }
 
 function createListState(name: string, scenario: ScenarioName): ScreenState {

@@ -72,7 +72,6 @@ export function BackupOverview({ picker }: { picker: BackupPicker }): ReactEleme
       }
     >
       <BackupSummaryCard title={t('backup.onThisPhone')} data={data} caption={getCaption()} />
-      {hasData && <Notice tone="warning" message={t('backup.salaryNotice')} />}
       {unreadableCount > 0 && <Notice tone="warning" message={t('backup.unreadableRecords')} />}
       <DividedCard>
         <Explanation
@@ -86,6 +85,7 @@ export function BackupOverview({ picker }: { picker: BackupPicker }): ReactEleme
           message={t('backup.restoreMessage')}
         />
       </DividedCard>
+      {hasData && <Notice tone="warning" message={t('backup.salaryNotice')} />}
     </Screen>
   );
 }

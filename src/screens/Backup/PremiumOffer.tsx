@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { PurchaseNotice } from '../../components/PurchaseNotice';
 import { Text } from '../../components/Text';
-import { FREE_CALCULATION_LIMIT, FREE_REMINDER_LIMIT } from '../../constants/limits';
+import { FREE_REMINDER_LIMIT } from '../../constants/limits';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useOpenPaywall } from '../../hooks/useOpenPaywall';
 import { usePurchases } from '../../hooks/usePurchases';
@@ -26,14 +26,13 @@ export function PremiumOffer({ feature }: { feature: PremiumFeature }): ReactEle
   }
 
   return (
-    <Card style={tw`pb-2`}>
+    <Card style={tw`pb-1`}>
       <View style={tw`gap-0.5`}>
         <Text role="heading" weight="medium">
           {t('backup.preview.freeLimitTitle')}
         </Text>
         <Text variant="label" weight="regular" color="textMuted">
           {t('backup.preview.freeLimitMessage', {
-            calculationLimit: FREE_CALCULATION_LIMIT,
             reminderLimit: FREE_REMINDER_LIMIT,
           })}
         </Text>

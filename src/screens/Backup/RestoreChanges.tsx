@@ -50,7 +50,7 @@ export function RestoreChanges({ plan, hasInputsInBackup }: RestoreChangesProps)
             icon={icon}
             tone={tone}
             title={t(`backup.${name}`)}
-            subtitle={details.length > 0 ? details.join(' · ') : undefined}
+            subtitle={details.length > 0 ? details.join('\n') : undefined}
             trailing={renderBadge(describeCount('added', recordsToAdd.length))}
           />
         );

@@ -36,7 +36,7 @@ export const CalculationRow = memo(function CalculationRow({
       onOpenChange={changeOpenState}
       onDelete={requestDeletion}
     >
-      <CalculationItem calculation={calculation} onDelete={requestDeletion} />
+      <CalculationItem calculation={calculation} isDisabled={isOpen} onDelete={requestDeletion} />
     </SwipeableRow>
   );
 });

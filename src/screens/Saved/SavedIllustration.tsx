@@ -1,38 +1,42 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactElement } from 'react';
-import Svg, { Circle, Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { View } from 'react-native';
+import Svg, { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { ICON_STROKE_WIDTH } from '../../constants/theme';
+import { Icon } from '../../components/Icon';
 import { useTheme } from '../../hooks/useTheme';
 
-/** A result card with a bookmark. It holds no text, so it is the same in both directions. */
+/** A result card with a bookmark. */
 export function SavedIllustration(): ReactElement {
-  const { colors } = useTheme();
+  const { colors, tw } = useTheme();
   return (
-    <Svg width={220} height={150}>
-      <Defs>
-        <LinearGradient id="savedCard" x1={0} y1={0} x2={1} y2={1}>
-          <Stop offset={0} stopColor={colors.summaryStart} />
-          <Stop offset={1} stopColor={colors.summaryEnd} />
-        </LinearGradient>
-      </Defs>
-      <G transform="rotate(-9 96 68)">
-        <Rect x={10} y={15} width={172} height={106} rx={18} fill={colors.primaryContainer} />
-      </G>
-      <G transform="rotate(4 116 85)">
-        <Rect x={28} y={30} width={176} height={110} rx={18} fill="url(#savedCard)" />
-        <G fill={colors.onSummary}>
-          <Rect x={46} y={52} width={58} height={7} rx={3.5} opacity={0.3} />
-          <Rect x={46} y={74} width={22} height={12} rx={6} opacity={0.45} />
-          <Rect x={74} y={70} width={84} height={18} rx={9} />
-          <Rect x={140} y={112} width={46} height={8} rx={4} opacity={0.3} />
+    <View>
+      <Svg width={220} height={150}>
+        <Defs>
+          <LinearGradient id="savedCard" x1={0} y1={0} x2={1} y2={1}>
+            <Stop offset={0} stopColor={colors.summaryStart} />
+            <Stop offset={1} stopColor={colors.summaryEnd} />
+          </LinearGradient>
+        </Defs>
+        <G transform="rotate(-9 96 68)">
+          <Rect x={10} y={15} width={172} height={106} rx={18} fill={colors.primaryContainer} />
         </G>
-        <Rect x={46} y={112} width={90} height={8} rx={4} fill={colors.summaryAccent} />
-      </G>
-      <Circle cx={196} cy={38} r={22} fill={colors.warningContainer} />
-      <G transform="translate(185 27)">
-        <Bookmark size={22} color={colors.warning} strokeWidth={ICON_STROKE_WIDTH} />
-      </G>
-    </Svg>
+        <G transform="rotate(4 116 85)">
+          <Rect x={28} y={30} width={176} height={110} rx={18} fill="url(#savedCard)" />
+          <G fill={colors.onSummary}>
+            <Rect x={46} y={52} width={58} height={7} rx={3.5} opacity={0.3} />
+            <Rect x={46} y={74} width={22} height={12} rx={6} opacity={0.45} />
+            <Rect x={74} y={70} width={84} height={18} rx={9} />
+            <Rect x={140} y={112} width={46} height={8} rx={4} opacity={0.3} />
+          </G>
+          <Rect x={46} y={112} width={90} height={8} rx={4} fill={colors.summaryAccent} />
+        </G>
+      </Svg>
+      <View
+        style={tw`absolute end-0 top-4 h-11 w-11 items-center justify-center rounded-full bg-warningContainer`}
+      >
+        <Icon icon={Bookmark} color="warning" />
+      </View>
+    </View>
   );
 }

@@ -7,10 +7,10 @@ export const backup: TranslationOf<typeof english> = {
   reminders: 'التذكيرات',
   rememberedInputs: 'أرقامك السابقة',
   onThisPhone: 'على هذا الهاتف',
-  includesRememberedInputs: 'ومعها آخر راتب وتاريخ التحاق أدخلتهما.',
+  includesRememberedInputs: 'ومعها آخر راتب أدخلته وتاريخ بدء العمل.',
   nothingToBackUp: 'لا توجد بيانات لنسخها بعد.',
   saveTitle: 'نسخة كاملة في ملف واحد',
-  saveMessage: 'بياناتك على هذا الهاتف فقط. احفظ الملف في مكان آخر تحسّباً لفقدانه.',
+  saveMessage: 'بياناتك على هذا الهاتف فقط. احفظ الملف في مكان آخر تحسّباً لفقدان الهاتف.',
   restoreTitle: 'استعدها على أي هاتف',
   restoreMessage: 'تضيف الاستعادة ما ينقصك ولا تستبدل شيئاً، وتراجع ما ستضيفه أولاً.',
   salaryNotice: 'يحتوي الملف على أرقام راتبك وهو غير مشفّر، فاحفظه في مكان آمن.',
@@ -27,13 +27,13 @@ export const backup: TranslationOf<typeof english> = {
     existingCount: 'الموجود لديك: {{number}}',
     excludedCount: 'المستبعد: {{number}}',
     inputsAdded: 'مشمولة',
-    inputsAddedMessage: 'آخر راتب وتاريخ التحاق',
+    inputsAddedMessage: 'الراتب وتاريخ بدء العمل',
     inputsKeptMessage: 'تبقى أرقام هذا الهاتف',
     nothingNew: 'لا جديد في هذه النسخة لإضافته.',
     nothingOverwritten: 'لن يتغيّر شيء على هذا الهاتف ولن يُحذف.',
     freeLimitTitle: 'بعض العناصر يتطلب بريميوم',
     freeLimitMessage:
-      'حدّ الباقة المجانية {{calculationLimit}} للحسابات و{{reminderLimit}} للتذكيرات، لذا نبدأ بأحدث حساب وأقرب التذكيرات. احتفظ بالملف لتستعيد البقية مع بريميوم.',
+      'تتّسع الباقة المجانية لحساب واحد و{{reminderLimit}} تذكيرات، لذا نبدأ بأحدث حساب وأقرب التذكيرات. احتفظ بالملف لتستعيد البقية لاحقاً.',
     seePremium: 'تعرّف على بريميوم',
     maxLimitTitle: 'لا متّسع لبعض العناصر',
     maxLimitMessage:
@@ -43,7 +43,7 @@ export const backup: TranslationOf<typeof english> = {
     partlyRestored: 'تمت استعادة جزء من النسخة',
   },
   refusal: {
-    nothingChanged: 'لم يتغيّر شيء على هذا الهاتف.',
+    nothingChanged: 'لم يتغيّر شيء على هذا الهاتف',
     notJson: {
       title: 'تعذّرت قراءة هذا الملف',
       message:

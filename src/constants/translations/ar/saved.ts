@@ -5,7 +5,7 @@ export const saved: TranslationOf<typeof english> = {
   emptyTitle: 'لا توجد حسابات محفوظة بعد',
   emptyMessage: 'احفظ أي نتيجة لتجدها هنا وتقارنها لاحقاً.',
   freeCount: 'المحفوظات المجانية: {{usedCount}} من {{maxCount}}',
-  overFreeLimit: 'حساباتك كلها باقية. حفظ المزيد يتطلب بريميوم.',
+  overFreeLimit: 'حساباتك كلها باقية.',
   saveMore: 'احفظ المزيد مع بريميوم',
   unreadableTitle_zero: 'لا توجد حسابات تعذّرت قراءتها',
   unreadableTitle_one: 'تعذّرت قراءة حساب واحد',

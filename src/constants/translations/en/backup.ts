@@ -6,11 +6,11 @@ export const backup = {
   onThisPhone: 'On this phone',
   includesRememberedInputs: 'Plus your last salary and start date.',
   nothingToBackUp: 'Nothing to back up yet.',
-  saveTitle: 'Keep a copy in one file',
-  saveMessage: 'Your data is only on this phone. Save the file somewhere else in case you lose it.',
+  saveTitle: 'Everything in one file',
+  saveMessage: 'Your data is only on this phone. Keep a backup somewhere else.',
   restoreTitle: 'Restore on any phone',
-  restoreMessage: 'Adds what is missing and overwrites nothing. You see what it adds first.',
-  salaryNotice: 'This file contains salary figures and is not encrypted. Keep it private.',
+  restoreMessage: 'Adds what is missing and overwrites nothing. You review it first.',
+  salaryNotice: 'The file contains salary figures and is not encrypted. Keep it private.',
   unreadableRecords: 'Items that could not be read on this phone are not included.',
   save: 'Save a backup',
   saveFailed: 'The backup could not be shared. Free up some space and try again.',
@@ -24,13 +24,13 @@ export const backup = {
     existingCount: '{{number}} already here',
     excludedCount: '{{number}} left out',
     inputsAdded: 'Included',
-    inputsAddedMessage: 'Your last salary and start date',
+    inputsAddedMessage: 'Salary and start date',
     inputsKeptMessage: 'This phone keeps its own',
     nothingNew: 'This backup has nothing new to add.',
     nothingOverwritten: 'Nothing on this phone is changed or deleted.',
     freeLimitTitle: 'Some items need Premium',
     freeLimitMessage:
-      'The free plan holds {{calculationLimit}} calculation and {{reminderLimit}} reminders, so the newest calculation and the soonest reminders come first. Keep the file: with Premium it restores the rest.',
+      'The free plan holds one calculation and {{reminderLimit}} reminders, newest and soonest first. Keep the file to restore the rest later.',
     seePremium: 'See Premium',
     maxLimitTitle: 'Some items do not fit',
     maxLimitMessage:
@@ -40,11 +40,11 @@ export const backup = {
     partlyRestored: 'Part of the backup restored',
   },
   refusal: {
-    nothingChanged: 'Nothing on this phone has changed.',
+    nothingChanged: 'Nothing on this phone has changed',
     notJson: {
-      title: 'This file cannot be read as a backup',
+      title: 'This file cannot be read',
       message:
-        'It is another type of file, or an editor saved it in an encoding other than UTF-8. Choose the original .json backup.',
+        'It is another type of file, or its text encoding is not UTF-8. Choose the original backup file.',
     },
     notBackup: {
       title: 'This is not a Mustahaq backup',
