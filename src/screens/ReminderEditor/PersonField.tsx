@@ -32,7 +32,7 @@ export function PersonField({ control, isLast }: PersonFieldProps): ReactElement
         control={control}
         name="person"
         label={t('reminders.editor.person')}
-        placeholder={t('reminders.editor.personPlaceholder')}
+        placeholder={t('reminders.list.me')}
         isOptional
         isLast={isLast}
       />

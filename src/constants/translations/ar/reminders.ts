@@ -64,7 +64,6 @@ export const reminders: TranslationOf<typeof english> = {
     titlePlaceholder: 'مثلاً: ملكية السيارة',
     defaultCustomTitle: 'تذكير',
     person: 'الشخص',
-    personPlaceholder: 'اتركه فارغاً إن كان التذكير لك',
     expiryDate: 'تاريخ الانتهاء',
     dueDate: 'تاريخ الموعد',
     dayOfMonth: 'اليوم من الشهر',

@@ -50,7 +50,6 @@ export const reminders = {
     titlePlaceholder: 'For example, car registration',
     defaultCustomTitle: 'Reminder',
     person: 'Person',
-    personPlaceholder: 'Leave empty if it is yours',
     expiryDate: 'Expiry date',
     dueDate: 'Due date',
     dayOfMonth: 'Day of the month',
