@@ -99,7 +99,7 @@ const SETTINGS_STATES: ScreenState[] = [
   {
     name: 'settings-unconfirmed',
     scenario: 'subscriber',
-    configureFakes({ billing, clock }) {
+    configureFakes: ({ billing, clock }) => {
       billing.mode = 'unavailable';
       clock.setTime(new Date(2027, 0, 20, 12));
     },
@@ -123,10 +123,10 @@ const SETTINGS_STATES: ScreenState[] = [
 ];
 
 const AD_STATES: ScreenState[] = [
-  { name: 'ad-shown', scenario: 'freeAtLimits' },
+  { name: 'ad-shown', scenario: 'free' },
   {
     name: 'ad-collapsed',
-    scenario: 'freeAtLimits',
+    scenario: 'free',
     configureFakes: ({ ads }) => (ads.shouldFailToLoad = true),
   },
 ];

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { SummaryCard } from '../../components/SummaryCard';
 import { Text } from '../../components/Text';
+import { useIsStacked } from '../../hooks/useIsStacked';
 import { useTheme } from '../../hooks/useTheme';
 import type { PremiumFeature } from '../../navigation/routes';
 
@@ -27,6 +28,7 @@ const HEADLINE_SIZE = { fontSize: 24, lineHeight: 32 };
 export function BenefitsCard({ leadingFeature }: { leadingFeature: PremiumFeature }): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const isStacked = useIsStacked();
   const benefits = [
     ...BENEFITS.filter(({ feature }) => feature === leadingFeature),
     ...BENEFITS.filter(({ feature }) => feature !== leadingFeature),
@@ -36,14 +38,19 @@ export function BenefitsCard({ leadingFeature }: { leadingFeature: PremiumFeatur
       <Text variant="caption" color="onSummaryMuted">
         {t('premium.name')}
       </Text>
-      <Text role="heading" variant="title" color="onSummary" style={HEADLINE_SIZE}>
+      <Text role="heading" variant="title" color="onSummary" style={!isStacked && HEADLINE_SIZE}>
         {t(`premium.headlines.${leadingFeature}`)}
       </Text>
       <View role="list" style={tw`mt-2 gap-1.5`}>
         {benefits.map(({ feature, icon }) => (
           <View key={feature} accessible role="listitem" style={tw`flex-row items-center gap-3`}>
             <Icon icon={icon} size={20} color="summaryAccent" />
-            <Text color="onSummary" style={tw`flex-1`}>
+            <Text
+              variant={isStacked ? 'label' : 'body'}
+              weight="regular"
+              color="onSummary"
+              style={tw`flex-1`}
+            >
               {t(`premium.benefits.${feature}`)}
             </Text>
           </View>

@@ -7,6 +7,7 @@ import { Header } from '../../components/Header';
 import { PurchaseNotice } from '../../components/PurchaseNotice';
 import { Screen } from '../../components/Screen';
 import type { PlanId } from '../../domain/entitlement';
+import { useIsStacked } from '../../hooks/useIsStacked';
 import type { RootScreenProps } from '../../navigation/routes';
 import { BenefitsCard } from './BenefitsCard';
 import { LegalLinks } from './LegalLinks';
@@ -18,7 +19,8 @@ import { usePlans } from './usePlans';
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation();
-  const { status: plansStatus, plans, loadPlans } = usePlans();
+  const isStacked = useIsStacked();
+  const { status: plansStatus, plans, isLoading, loadPlans } = usePlans();
   const { status, buyPlan, restorePurchases } = useCheckout();
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>('yearly');
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
@@ -29,7 +31,8 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   function renderAction(): ReactElement {
     if (status === 'pending')
       return <Button label={t('common.done')} onPress={navigation.goBack} />;
-    if (isUnavailable) return <Button label={t('common.tryAgain')} onPress={loadPlans} />;
+    if (isUnavailable)
+      return <Button label={t('common.tryAgain')} isBusy={isLoading} onPress={loadPlans} />;
     const buyLabel = selectedPlan
       ? t(`premium.plans.${selectedPlan.id}.buy`, { price: selectedPlan.displayPrice })
       : t('premium.buy');
@@ -43,6 +46,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
     );
   }
 
+  const unavailableCard = isUnavailable && <StoreUnavailableCard cause={plansStatus} />;
   const restoreButton = (
     <Button
       label={t('premium.restore')}
@@ -62,9 +66,11 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
         </Footer>
       }
     >
+      {/* With large text the benefits fill the window and would hide the message. */}
+      {isStacked && unavailableCard}
       <BenefitsCard leadingFeature={route.params.feature} />
+      {!isStacked && unavailableCard}
       {plansStatus === 'loading' && <PlanSkeletons />}
-      {isUnavailable && <StoreUnavailableCard cause={plansStatus} />}
       {selectedPlan && (
         <PlanOptions
           plans={plans}

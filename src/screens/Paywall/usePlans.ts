@@ -10,6 +10,8 @@ export interface StorePlans {
   status: 'loading' | 'ready' | 'offline' | 'noAnswer';
   /** Empty unless `status` is ready. */
   plans: Plan[];
+  /** Also true during a retry while offline, which leaves `status` unchanged. */
+  isLoading: boolean;
   loadPlans(): void;
 }
 
@@ -34,7 +36,7 @@ export function usePlans(): StorePlans {
   }, [billing]);
   useNetworkRequest(loadPlans);
 
-  if (!isOnline) return { status: 'offline', plans: [], loadPlans };
-  if (plans.length > 0) return { status: 'ready', plans, loadPlans };
-  return { status: isLoading ? 'loading' : 'noAnswer', plans, loadPlans };
+  if (!isOnline) return { status: 'offline', plans: [], isLoading, loadPlans };
+  if (plans.length > 0) return { status: 'ready', plans, isLoading, loadPlans };
+  return { status: isLoading ? 'loading' : 'noAnswer', plans, isLoading, loadPlans };
 }

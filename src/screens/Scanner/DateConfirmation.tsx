@@ -16,8 +16,10 @@ import type { ExpiryDates } from '../../domain/expiryDates';
 import { formatLongDate, formatNumericDate } from '../../domain/formatDate';
 import { useToday } from '../../hooks/storeSelectors';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsStacked } from '../../hooks/useIsStacked';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
+import { CardIllustration } from './CardIllustration';
 
 interface DateConfirmationProps {
   dates: ExpiryDates;
@@ -34,6 +36,7 @@ export function DateConfirmation({
   const { tw } = useTheme();
   const language = useLanguage();
   const today = useToday();
+  const isStacked = useIsStacked();
   const [selectedDate, setSelectedDate] = useState(expiryDate);
   const prompt = expiryDate === null ? 'choose' : 'confirm';
   useAnnouncement(t(`scanner.${prompt}Title`));
@@ -57,11 +60,14 @@ export function DateConfirmation({
         </Footer>
       }
     >
-      <View style={tw`mb-2 mt-2 gap-1`}>
-        <Text role="heading" variant="title">
+      {!isStacked && <CardIllustration expiryDate={selectedDate} />}
+      <View style={tw`mt-2`}>
+        <Text role="heading" variant="heading">
           {t(`scanner.${prompt}Title`)}
         </Text>
-        <Text color="textMuted">{t(`scanner.${prompt}Message`)}</Text>
+        <Text variant="label" weight="regular" color="textMuted">
+          {t(`scanner.${prompt}Message`)}
+        </Text>
       </View>
       <View role="radiogroup" aria-label={t('scanner.datesFound')} style={tw`gap-2`}>
         {candidateDates.map((date) => (

@@ -68,7 +68,7 @@ export function Viewfinder({ isCameraOn, onResult }: ViewfinderProps): ReactElem
             {title}
           </Text>
           <Text variant="label" weight="regular" align="center">
-            {t(isReading ? 'scanner.privacyNote' : 'scanner.framingMessage')}
+            {t('scanner.framingMessage')}
           </Text>
         </View>
       </ScrollView>
@@ -78,7 +78,7 @@ export function Viewfinder({ isCameraOn, onResult }: ViewfinderProps): ReactElem
           isReading={isReading}
           isTorchOn={isTorchOn}
           onToggleTorch={() => setIsTorchOn(!isTorchOn)}
-          onTakePhoto={takePhoto}
+          onTakePhoto={() => void takePhoto()}
         />
       </View>
     </View>

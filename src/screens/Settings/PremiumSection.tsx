@@ -59,7 +59,7 @@ function StoreActions({ isSubscriber }: { isSubscriber: boolean }): ReactElement
           subtitle={isRestoring ? t('premium.restoring') : undefined}
           trailing={isRestoring && <ActivityIndicator aria-hidden color={colors.primary} />}
           aria-busy={isRestoring}
-          onPress={restoreAndConfirm}
+          onPress={() => void restoreAndConfirm()}
         />
       </DividedCard>
       <PurchaseNotice status={status} />

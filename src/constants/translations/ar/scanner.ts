@@ -4,7 +4,7 @@ import type { TranslationOf } from '../translationOf';
 export const scanner: TranslationOf<typeof english> = {
   title: 'مسح الهوية',
   framingTitle: 'ضع البطاقة داخل الإطار',
-  framingMessage: 'صوّر الوجه الذي يحمل تاريخ الانتهاء. يمكنك مسح الجواز والإقامة أيضاً.',
+  framingMessage: 'أظهِر تاريخ انتهاء الهوية أو الإقامة أو الجواز.',
   readingTitle: 'جارٍ قراءة التواريخ',
   privacyNote: 'تُقرأ الصورة على هاتفك ولا تُحفظ.',
   takePhoto: 'التقاط صورة',
@@ -17,6 +17,7 @@ export const scanner: TranslationOf<typeof english> = {
   confirmMessage: 'طابِقه مع وثيقتك قبل اعتماده.',
   chooseTitle: 'ما تاريخ الانتهاء؟',
   chooseMessage: 'لم نتمكّن من تحديده. اختره من القائمة، أو امسح الوجه الآخر إن لم تجده.',
+  expiryDate: 'تاريخ الانتهاء',
   likelyExpiry: 'الأرجح',
   pastDate: 'تاريخ مضى',
   messages: {

@@ -1,7 +1,7 @@
 export const scanner = {
   title: 'Scan ID',
   framingTitle: 'Fit the card in the frame',
-  framingMessage: 'Use the side with the expiry date. Passports and visas work too.',
+  framingMessage: 'Show the expiry date of an ID, visa or passport.',
   readingTitle: 'Reading the dates',
   privacyNote: 'Read on your phone. The photo is not kept.',
   takePhoto: 'Take photo',
@@ -14,6 +14,7 @@ export const scanner = {
   confirmMessage: 'Check it against your document before you use it.',
   chooseTitle: 'Which is the expiry date?',
   chooseMessage: 'We could not tell. Pick it below, or scan the other side if it is missing.',
+  expiryDate: 'Expiry date',
   likelyExpiry: 'Likely expiry',
   pastDate: 'In the past',
   messages: {
