@@ -40,7 +40,7 @@ export function RenewalCard({ form, baseDate }: RenewalCardProps): ReactElement 
           {RENEWAL_YEAR_COUNTS.map((count) => {
             const renewedDate = addYears(baseDate, count);
             return (
-              <View key={count} style={tw`min-w-[40%] max-w-full grow`}>
+              <View key={count} style={tw`min-w-[48%] max-w-full grow`}>
                 <Chip
                   role="radio"
                   label={t('reminders.renewal.extension', {
