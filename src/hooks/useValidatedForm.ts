@@ -11,6 +11,8 @@ import type { ObjectSchema } from 'yup';
 
 import { listFieldErrors } from '../domain/fieldErrors';
 
+// Each keystroke validates, and nothing reads the stack trace of a validation error.
+const YUP_OPTIONS = { disableStackTrace: true };
 const RESOLVER_OPTIONS = { fields: {}, shouldUseNativeValidation: false };
 
 function serializeOtherErrors(errors: unknown, editedName: string | undefined): string {
@@ -27,7 +29,7 @@ export function useValidatedForm<Values extends FieldValues>(
   defaultValues: DefaultValues<Values>,
 ): UseFormReturn<Values> {
   // TypeScript cannot reduce yup's inferred type to Values while Values is generic.
-  const resolver = yupResolver(schema, {}, { raw: true }) as unknown as Resolver<Values>;
+  const resolver = yupResolver(schema, YUP_OPTIONS, { raw: true }) as unknown as Resolver<Values>;
   const form = useForm<Values>({ defaultValues, mode: 'onChange', resolver });
   const { subscribe, trigger } = form;
 
