@@ -46,7 +46,6 @@ function describeBasis(
   return [
     !isAmountHidden && t('home.salary', { amount: formatCompactAmount(inputs.basicSalary) }),
     t(stage === 'notStarted' ? 'home.starts' : 'home.started', { date }),
-    inputs.unpaidLeaveDays > 0 && t('home.unpaidDays', { count: inputs.unpaidLeaveDays }),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -93,7 +92,9 @@ export function describeGratuityStatus(
     figure: describeTotal(result.total, options),
     basis,
   };
-  const service = formatDuration(inputs.startDate, inputs.endDate, t);
+  const unpaidBadges =
+    inputs.unpaidLeaveDays > 0 ? [t('home.unpaidDays', { count: inputs.unpaidLeaveDays })] : [];
+  const serviceBadges = [formatDuration(inputs.startDate, inputs.endDate, t), ...unpaidBadges];
 
   switch (status.stage) {
     case 'notStarted':
@@ -101,22 +102,25 @@ export function describeGratuityStatus(
       return {
         caption: t('home.countdownCaption'),
         figure: describeCountdown(status.daysToEligibility, t),
-        badges: [t('home.eligibleOn', { date: formatShortDate(status.eligibilityDate, language) })],
+        badges: [
+          t('home.eligibleOn', { date: formatShortDate(status.eligibilityDate, language) }),
+          ...unpaidBadges,
+        ],
         basis,
         progress: result.serviceDays / MIN_SERVICE_DAYS,
       };
     case 'growing': {
       const growth = t('home.dailyGrowth', { amount: formatAmount(status.dailyGrowth) });
-      return { ...estimate, badges: isAmountHidden ? [service] : [service, growth] };
+      return { ...estimate, badges: isAmountHidden ? serviceBadges : [...serviceBadges, growth] };
     }
     case 'capped':
-      return { ...estimate, badges: [service, t('home.capped')] };
+      return { ...estimate, badges: [...serviceBadges, t('home.capped')] };
     case 'ended':
       return {
         ...estimate,
         caption: t('home.endedCaption', { date: formatShortDate(inputs.endDate, language) }),
         badges: [
-          service,
+          ...serviceBadges,
           ...(result.capped ? [t('home.capped')] : []),
           ...(result.eligible ? [] : [t('home.endedUnderOneYear')]),
         ],
