@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { decodeUtf8 } from '../../src/domain/decodeUtf8';
 import {
   createNativeFiles,
   createPrintOptions,
@@ -31,7 +32,7 @@ export function createExpoGoAndroidFiles(): Files {
       if (!asset) return { status: 'cancelled' };
       const original = new File(asset.uri);
       if (original.size > maxByteCount) return { status: 'tooLarge' };
-      return { status: 'picked', text: new TextDecoder().decode(await original.bytes()) };
+      return { status: 'picked', text: decodeUtf8(await original.bytes()) };
     },
   };
 }

@@ -1,3 +1,4 @@
+import { decodeUtf8 } from '../../src/domain/decodeUtf8';
 import type { Files, PickedFile } from '../../src/services/types';
 
 function downloadFile(content: string, fileName: string, type: string): void {
@@ -28,7 +29,7 @@ async function pickTextFile(maxByteCount: number): Promise<PickedFile> {
   if (!file) return { status: 'cancelled' };
   return file.size > maxByteCount
     ? { status: 'tooLarge' }
-    : { status: 'picked', text: await file.text() };
+    : { status: 'picked', text: decodeUtf8(new Uint8Array(await file.arrayBuffer())) };
 }
 
 /** Adds the browser's print dialog, downloads and file chooser to the fake's behaviour. */

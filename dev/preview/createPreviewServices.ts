@@ -5,6 +5,7 @@ import { createNativeClock } from '../../src/services/native/clock';
 import { createNativeStorage } from '../../src/services/native/storage';
 import type { Services } from '../../src/services/types';
 import type { FakeServices } from '../createFakeServices';
+import { delay } from '../delay';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserFiles } from './browserFiles';
 import type { PreviewOptions } from './previewOptions';
@@ -32,6 +33,11 @@ export function createPreviewServices(
       openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
     },
     files: createBrowserFiles(fakes.files),
+    scheduler: {
+      ...fakes.scheduler,
+      // A native call returns through the event loop, so taps are handled during a long reconcile.
+      schedule: (...parameters) => delay(0).then(() => fakes.scheduler.schedule(...parameters)),
+    },
     storage: options.scenario ? fakes.storage : createNativeStorage(),
   };
 }

@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Browser, Page } from 'playwright-core';
 
 import { LANGUAGES } from '../../src/domain/language';
+import { auditPage } from '../browser/auditPage';
 import { DEVICES, openPreviewPage, type DeviceName } from '../browser/previewPage';
 import { writeContactSheet } from './contactSheet';
 import type { ScreenState } from './screenState';
@@ -28,7 +29,8 @@ function measureScrollOverflow(page: Page): Promise<number> {
 
 /**
  * Captures `state` in each language and theme, plus a contact sheet of the four. A light image
- * shows one screenful. A dark image is as tall as the scrolling content.
+ * shows one screenful. A dark image is as tall as the scrolling content. Rejects with
+ * the faults that auditPage and the page's console report.
  */
 export async function captureState(
   browser: Browser,
@@ -39,6 +41,7 @@ export async function captureState(
   const directory = path.join(OUTPUT_DIRECTORY, deviceName, state.name);
   const { width, height } = DEVICES[deviceName];
   const images: Buffer[] = [];
+  const faults: string[] = [];
   await mkdir(directory, { recursive: true });
 
   for (const language of LANGUAGES) {
@@ -55,12 +58,14 @@ export async function captureState(
         await app.page.waitForTimeout(SETTLE_TIME_IN_MILLISECONDS);
         const image = await app.page.screenshot();
         images.push(image);
+        faults.push(...(await auditPage(app.page)));
         await writeFile(path.join(directory, `${language}-${colorScheme}.png`), image);
       }
-      if (app.errors.length > 0 && !state.isErrorExpected) throw new Error(app.errors.join('\n'));
+      if (!state.isErrorExpected) faults.push(...app.errors);
     } finally {
       await app.page.close();
     }
   }
   await writeContactSheet(browser, images, `${directory}.png`);
+  if (faults.length > 0) throw new Error([...new Set(faults)].join('\n  '));
 }

@@ -25,7 +25,7 @@ export function Icon({
   const { colors } = useTheme();
   const isMirrored = useDirection() === 'rtl' && isDirectional;
   return (
-    <View aria-hidden style={isMirrored && MIRRORED_STYLE}>
+    <View aria-hidden style={[{ width: size, height: size }, isMirrored && MIRRORED_STYLE]}>
       <Glyph size={size} color={colors[color]} strokeWidth={ICON_STROKE_WIDTH} />
     </View>
   );

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TONES } from '../constants/theme';
+import { useIsStacked } from '../hooks/useIsStacked';
 import { useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -21,14 +22,15 @@ interface NoticeProps {
 
 export function Notice({ tone, title, message, action }: NoticeProps): ReactElement {
   const { tw } = useTheme();
+  const isStacked = useIsStacked();
   const { foreground, container } = TONES[tone];
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
-      style={tw`flex-row items-start gap-3 rounded-card p-4 bg-${container}`}
+      style={tw.style(`gap-3 rounded-card p-4 bg-${container}`, !isStacked && 'flex-row')}
     >
       <Icon icon={ICONS[tone]} size={20} color={foreground} />
-      <View style={tw`flex-1 gap-0.5`}>
+      <View style={tw.style('gap-0.5', !isStacked && 'flex-1')}>
         {title !== undefined && (
           <Text variant="label" weight="semibold" color={foreground}>
             {title}

@@ -24,7 +24,7 @@ interface SheetProps {
  */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const { tw } = useTheme();
+  const { tw, colorScheme } = useTheme();
   const direction = useDirection();
   const insets = useSafeAreaInsets();
   return (
@@ -36,14 +36,23 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[tw`flex-1 bg-black/50`, { direction }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          tw`flex-1 ${colorScheme === 'dark' ? 'bg-black/75' : 'bg-black/45'}`,
+          { direction },
+        ]}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
           onPress={onClose}
           style={[tw`grow`, { minHeight: insets.top + SCREEN_PADDING }]}
         />
-        <View onAccessibilityEscape={onClose} style={tw`shrink rounded-t-summary bg-background`}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={tw`shrink rounded-t-summary border border-b-0 border-border bg-background`}
+        >
           <View style={tw`flex-row items-center gap-2 pb-1 pe-2 ps-5 pt-3`}>
             <Text role="heading" variant="heading" style={tw`flex-1`}>
               {title}

@@ -19,6 +19,17 @@ function createSettingsState(name: string, getRowName: (app: PreviewPage) => str
 
 export const GENERAL_STATES: ScreenState[] = [
   { name: 'launch-storage-failed', scenario: 'failedReads' },
+  {
+    name: 'launch-unexpected-error',
+    scenario: 'free',
+    isErrorExpected: true,
+    configureFakes: (fakes) => {
+      fakes.ads.Banner = () => {
+        throw new Error('Banner failed to render.');
+      };
+    },
+    navigate: ({ waitForText, t }) => waitForText(t('launch.crashTitle')),
+  },
   { name: 'onboarding-language', scenario: 'freshInstall' },
   {
     name: 'onboarding-disclaimer',

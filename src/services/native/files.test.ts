@@ -96,6 +96,12 @@ describe('pickTextFile', () => {
     expect(await files.pickTextFile(100)).toEqual({ status: 'picked', text: '["الإقامة"]' });
   });
 
+  test('rejects Arabic text in Windows-1256', async () => {
+    stubPickedFile(Uint8Array.of(0x22, 0xc7, 0xe1, 0xe5, 0xe6, 0xed, 0xc9, 0x22));
+
+    await expect(files.pickTextFile(100)).rejects.toThrow();
+  });
+
   test('drops a byte-order mark', async () => {
     stubPickedFile(Uint8Array.of(0xef, 0xbb, 0xbf, 0x7b, 0x7d));
 

@@ -4,6 +4,7 @@ import { printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { decodeUtf8 } from '../../domain/decodeUtf8';
 import type { Files } from '../types';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
@@ -82,8 +83,8 @@ export function createNativeFiles(): Files {
         if (cachedCopy.size > maxByteCount) {
           return { status: 'tooLarge' };
         }
-        // TextDecoder drops a byte-order mark, which File.text keeps on Android.
-        return { status: 'picked', text: new TextDecoder().decode(await cachedCopy.bytes()) };
+        // File.text would keep a byte-order mark on Android.
+        return { status: 'picked', text: decodeUtf8(await cachedCopy.bytes()) };
       } finally {
         deleteIfExists(cachedCopy);
       }

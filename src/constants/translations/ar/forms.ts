@@ -15,7 +15,7 @@ export const forms: TranslationOf<typeof english> = {
   in90Days: 'بعد 90 يوماً',
   unpaidLeaveDays: 'أيام الإجازة بدون أجر',
   unpaidLeaveTooLong: 'لا يمكن أن تزيد الإجازة بدون أجر على عدد الأيام بين التاريخين ({{max}}).',
-  label: 'اسم الحساب',
+  label: 'اسم النتيجة',
   labelPlaceholder: 'مثلاً: الوظيفة الحالية',
   asOfDate: 'الرصيد حتى تاريخ',
   dateBeforeStart: 'لا يمكن أن يسبق هذا التاريخ تاريخ بدء العمل.',
