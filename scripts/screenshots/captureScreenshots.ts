@@ -1,4 +1,5 @@
 import { rm } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 
 import { launchChromium } from '../browser/launchChromium';
@@ -7,7 +8,7 @@ import { exportWebBuild, serveDirectory } from '../browser/previewServer';
 import { ALL_STATES } from './allStates';
 import { captureState, OUTPUT_DIRECTORY } from './captureState';
 
-const WORKER_COUNT = 3;
+const WORKER_COUNT = availableParallelism() + 1;
 
 /** Usage: npm run screenshots -- [--device regular|small] [state name prefix ...] */
 async function captureScreenshots(): Promise<void> {

@@ -23,6 +23,8 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
     <ScreenFrame>
       {header}
       <ScrollView
+        // A hardware keyboard can then scroll content that has no controls.
+        focusable
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           tw`grow gap-3 px-5 pt-1`,

@@ -60,6 +60,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             <IconButton icon={X} label={t('common.close')} color="textMuted" onPress={onClose} />
           </View>
           <ScrollView
+            focusable
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               tw`gap-3 px-5`,

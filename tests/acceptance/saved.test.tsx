@@ -38,21 +38,21 @@ test('a calculation started from the empty list appears in it after a restart', 
   await restartApp(services);
   await openTab('Saved');
 
-  expect(listSavedRows()).toEqual(['Gratuity, AED 49,549.32, 10 Jan 2027']);
+  expect(listSavedRows()).toEqual(['Gratuity, 10 Jan 2027, AED 49,549.32']);
 });
 
-test('rows give the label, type, figure and date, newest first', async () => {
+test('rows give the label, date, figure and type, newest first', async () => {
   await openSavedTab({
     scenario: 'premiumWithoutData',
     configure: (services) => seedCalculations(services, createSampleCalculations('en').reverse()),
   });
 
   expect(listSavedRows()).toEqual([
-    'Current job, Gratuity, AED 49,549.32, 9 Jan 2027',
-    'New offer, Net Salary, AED 12,850.00, 8 Jan 2027',
-    'Summer trip, Leave, 18.5 days, 7 Jan 2027',
-    'After Eid, Leave, −3 days, 6 Jan 2027',
-    'If I resign, Final settlement, AED 58,549.32, 5 Jan 2027',
+    'Current job, 9 Jan 2027, AED 49,549.32, Gratuity',
+    'New offer, 8 Jan 2027, AED 12,850.00, Net Salary',
+    'Summer trip, 7 Jan 2027, 18.5 days, Leave',
+    'After Eid, 6 Jan 2027, −3 days, Leave',
+    'If I resign, 5 Jan 2027, AED 58,549.32, Final settlement',
   ]);
 });
 

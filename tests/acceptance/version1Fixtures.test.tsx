@@ -9,7 +9,7 @@ const STORED_ENTRIES = Object.entries(JSON.parse(readFixture('version1/storage.j
 );
 
 // The fixture's times are noon UTC, which is the next day in the easternmost time zones.
-const removeDate = (rowName) => rowName.replace(/, \d+ Jan 2027$/, '');
+const removeDate = (rowName) => rowName.replace(/, \d+ Jan 2027/, '');
 
 function launchOnStoredRecords() {
   return renderApp({
@@ -41,14 +41,14 @@ describe.each([
     await openTab('Saved');
 
     expect(listSavedRows().map(removeDate)).toEqual([
-      'Current job, Gratuity, AED 49,549.32',
-      'HR figure, Gratuity, AED 49,549.32',
-      'العرض الجديد, Net Salary, AED 12,850.00',
+      'Current job, AED 49,549.32, Gratuity',
+      'HR figure, AED 49,549.32, Gratuity',
+      'العرض الجديد, AED 12,850.00, Net Salary',
       'Net Salary, AED 12,850.00',
-      'Summer trip, Leave, 18.5 days',
-      'First months, Leave, 12 days',
-      'If I resign, Final settlement, AED 58,549.32',
-      'HR sheet, Final settlement, AED 59,549.32',
+      'Summer trip, 18.5 days, Leave',
+      'First months, 12 days, Leave',
+      'If I resign, AED 58,549.32, Final settlement',
+      'HR sheet, AED 59,549.32, Final settlement',
     ]);
   });
 

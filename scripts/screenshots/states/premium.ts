@@ -123,7 +123,6 @@ const SETTINGS_STATES: ScreenState[] = [
 ];
 
 const AD_STATES: ScreenState[] = [
-  { name: 'ad-shown', scenario: 'free' },
   {
     name: 'ad-collapsed',
     scenario: 'free',

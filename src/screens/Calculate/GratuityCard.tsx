@@ -18,9 +18,17 @@ import { describeGratuityStatus, type GratuityDescription } from './describeGrat
 import { GratuityEstimate } from './GratuityEstimate';
 import { GratuityInvitation } from './GratuityInvitation';
 
-function createAccessibilityLabel(title: string, description: GratuityDescription): string {
-  const { caption, figure, badges, basis } = description;
-  return [title, caption, figure.accessibilityLabel, ...badges, basis].join('. ');
+/** Starts with the visible text in order, which is what voice control listens for. */
+function createAccessibilityLabel(
+  title: string,
+  { caption, figure, badges, basis }: GratuityDescription,
+  isAmountHidden: boolean,
+): string {
+  const details = [...badges, basis];
+  const parts = isAmountHidden
+    ? [...details, figure.accessibilityLabel]
+    : [figure.accessibilityLabel, ...details];
+  return [title, caption, ...parts].join('. ');
 }
 
 export function GratuityCard({ onPress }: { onPress: () => void }): ReactElement {
@@ -36,7 +44,9 @@ export function GratuityCard({ onPress }: { onPress: () => void }): ReactElement
   return (
     <View>
       <Touchable
-        aria-label={description ? createAccessibilityLabel(title, description) : undefined}
+        aria-label={
+          description ? createAccessibilityLabel(title, description, isAmountHidden) : undefined
+        }
         onPress={() => onPress()}
       >
         <SummaryCard>

@@ -35,12 +35,13 @@ export function CalculationItem({
   const label = getCalculationLabel(calculation, t);
   const date = formatShortDate(toCalendarDate(new Date(calculation.createdAt)), language);
   const figure = formatResultFigure(calculation, t, language);
-  // On screen only the icon gives the type. The Set drops it when it is also the default label.
+  // The visible text in order, for voice control, then the type, which only the icon shows. The Set
+  // drops the type when it is also the default label.
   const spokenParts = new Set([
     label,
-    t(`calculationTypes.${calculation.type}`),
-    figure.text,
     date,
+    figure.text,
+    t(`calculationTypes.${calculation.type}`),
   ]);
   return (
     <Touchable

@@ -3,7 +3,7 @@ import type { TranslationOf } from '../translationOf';
 
 export const backup: TranslationOf<typeof english> = {
   title: 'النسخ الاحتياطي والاستعادة',
-  calculations: 'الحسابات',
+  calculations: 'النتائج',
   reminders: 'التذكيرات',
   rememberedInputs: 'أرقامك السابقة',
   onThisPhone: 'على هذا الهاتف',
@@ -33,11 +33,11 @@ export const backup: TranslationOf<typeof english> = {
     nothingOverwritten: 'لن يتغيّر شيء على هذا الهاتف ولن يُحذف.',
     freeLimitTitle: 'بعض العناصر يتطلب بريميوم',
     freeLimitMessage:
-      'تتّسع الباقة المجانية لحساب واحد و{{reminderLimit}} تذكيرات، لذا نبدأ بأحدث حساب وأقرب التذكيرات. احتفظ بالملف لتستعيد البقية لاحقاً.',
+      'تتّسع الباقة المجانية لنتيجة واحدة و{{reminderLimit}} تذكيرات، لذا نبدأ بأحدث نتيجة وأقرب التذكيرات. احتفظ بالملف لتستعيد البقية لاحقاً.',
     seePremium: 'تعرّف على بريميوم',
     maxLimitTitle: 'لا متّسع لبعض العناصر',
     maxLimitMessage:
-      'يتّسع التطبيق لـ{{calculationLimit}} حساب و{{reminderLimit}} تذكير. احذف بعضها ثم استعد الملف مرة أخرى.',
+      'يتّسع التطبيق لـ{{calculationLimit}} نتيجة و{{reminderLimit}} تذكير. احذف بعضها ثم استعد الملف مرة أخرى.',
     restore: 'استعادة',
     restored: 'تمت استعادة النسخة',
     partlyRestored: 'تمت استعادة جزء من النسخة',
@@ -46,8 +46,7 @@ export const backup: TranslationOf<typeof english> = {
     nothingChanged: 'لم يتغيّر شيء على هذا الهاتف',
     notJson: {
       title: 'تعذّرت قراءة هذا الملف',
-      message:
-        'إما أنه ملف من نوع آخر، أو أنه حُفظ بترميز غير \u2066UTF-8\u2069. اختر ملف النسخة الاحتياطية الأصلي.',
+      message: 'هذا ملف من نوع آخر. اختر ملف النسخة الاحتياطية الأصلي.',
     },
     notBackup: {
       title: 'هذا الملف ليس نسخة من «مستحق»',
@@ -67,7 +66,8 @@ export const backup: TranslationOf<typeof english> = {
     },
     readFailed: {
       title: 'تعذّر فتح الملف',
-      message: 'إن كان في التخزين السحابي فنزّله أولاً، وإن عدّلته فاحفظه بترميز \u2066UTF-8\u2069.',
+      message:
+        'تأكد من أنه ملف النسخة الاحتياطية. إن كان في التخزين السحابي فنزّله أولاً، وإن عدّلته فاحفظه بترميز \u2066UTF-8\u2069.',
     },
   },
 };

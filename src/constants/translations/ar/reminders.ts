@@ -60,7 +60,7 @@ export const reminders: TranslationOf<typeof english> = {
     newTitle: 'تذكير جديد',
     editTitle: 'تعديل التذكير',
     type: 'النوع',
-    title: 'العنوان',
+    title: 'اسم التذكير',
     titlePlaceholder: 'مثلاً: ملكية السيارة',
     defaultCustomTitle: 'تذكير',
     person: 'الشخص',

@@ -5,7 +5,7 @@ export const scanner: TranslationOf<typeof english> = {
   title: 'مسح الهوية',
   framingTitle: 'ضع البطاقة داخل الإطار',
   framingMessage: 'أظهِر تاريخ انتهاء الهوية أو الإقامة أو الجواز.',
-  readingTitle: 'جارٍ قراءة التواريخ',
+  readingTitle: 'تجري قراءة التواريخ',
   privacyNote: 'تُقرأ الصورة على هاتفك ولا تُحفظ.',
   takePhoto: 'التقاط صورة',
   torch: 'الإضاءة',

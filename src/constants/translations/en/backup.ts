@@ -43,8 +43,7 @@ export const backup = {
     nothingChanged: 'Nothing on this phone has changed',
     notJson: {
       title: 'This file cannot be read',
-      message:
-        'It is another type of file, or its text encoding is not UTF-8. Choose the original backup file.',
+      message: 'It is another type of file. Choose the original backup file.',
     },
     notBackup: {
       title: 'This is not a Mustahaq backup',
@@ -65,7 +64,7 @@ export const backup = {
     readFailed: {
       title: 'This file did not open',
       message:
-        'If it is in cloud storage, download it first. If you edited it, save it with the UTF-8 encoding.',
+        'Check that it is the backup file. If it is in cloud storage, download it first. If you edited it, save it with the UTF-8 encoding.',
     },
   },
 } as const;
