@@ -9,12 +9,13 @@ const DIRECTION_RULES = `
   input:focus { outline: none; }
 `;
 
+/** A Text's variant is recognized by its font size and line height, so each pair must be unique. */
 function createTextScaleRules(textScale: number): string {
-  return Object.values(TYPOGRAPHY)
-    .map(({ fontSize, lineHeight, maxScale }) => {
+  return Object.entries(TYPOGRAPHY)
+    .map(([variant, { fontSize, lineHeight, maxScale }]) => {
       const scale = Math.min(textScale, maxScale);
-      const sizeSelector = `[style*="font-size: ${fontSize}px"]`;
-      return `${sizeSelector}[style*="line-height: ${lineHeight}px"], input${sizeSelector} {
+      const textSelector = `[style*="font-size: ${fontSize}px"][style*="line-height: ${lineHeight}px"]`;
+      return `${variant === 'input' ? `input, ${textSelector}` : textSelector} {
         font-size: ${fontSize * scale}px !important;
         line-height: ${lineHeight * scale}px !important;
       }`;

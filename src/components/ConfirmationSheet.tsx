@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTheme } from '../hooks/useTheme';
 import { Button, type ButtonProps } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -26,14 +25,18 @@ export function ConfirmationSheet({
   onCancel,
 }: ConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { tw } = useTheme();
   return (
-    <Sheet title={title} onClose={onCancel}>
-      <Text color="textMuted" style={tw`mb-2`}>
-        {message}
-      </Text>
-      <Button label={confirmLabel} variant={confirmVariant} onPress={onConfirm} />
-      <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={onCancel} />
+    <Sheet
+      title={title}
+      onClose={onCancel}
+      footer={
+        <>
+          <Button label={confirmLabel} variant={confirmVariant} onPress={onConfirm} />
+          <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={onCancel} />
+        </>
+      }
+    >
+      <Text color="textMuted">{message}</Text>
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_PADDING } from '../constants/theme';
 import { useDirection } from '../hooks/useDirection';
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useTheme } from '../hooks/useTheme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -15,6 +17,8 @@ import { ToastHost } from './ToastHost';
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** The buttons. They stay below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -22,13 +26,18 @@ interface SheetProps {
  * A bottom sheet, open while it is mounted. Its only transition is a fade, which suits reduced
  * motion. iOS presents one modal at a time, so a sheet must not open a share sheet as it closes.
  */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { tw, colorScheme } = useTheme();
   const direction = useDirection();
   const insets = useSafeAreaInsets();
+  // On iOS a screen that a notification opens would appear under a visible Modal.
+  const isScreenFocused = useIsFocused();
+  const { scrollViewProps, contentProps } = useFocusedInputScroll();
+  const bottomStyle = { paddingBottom: SCREEN_PADDING + insets.bottom };
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -50,6 +59,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           style={[tw`grow`, { minHeight: insets.top + SCREEN_PADDING }]}
         />
         <View
+          // A flattened View has no native view to receive the escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={tw`shrink rounded-t-summary border border-b-0 border-border bg-background`}
         >
@@ -59,19 +70,15 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             </Text>
             <IconButton icon={X} label={t('common.close')} color="textMuted" onPress={onClose} />
           </View>
-          <ScrollView
-            focusable
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              tw`gap-3 px-5`,
-              { paddingBottom: SCREEN_PADDING + insets.bottom },
-            ]}
-          >
-            {children}
+          <ScrollView focusable keyboardShouldPersistTaps="handled" {...scrollViewProps}>
+            <View style={[tw`gap-3 px-5`, footer ? tw`pb-2` : bottomStyle]} {...contentProps}>
+              {children}
+            </View>
           </ScrollView>
+          {footer ? <View style={[tw`gap-2 px-5 pt-3`, bottomStyle]}>{footer}</View> : null}
         </View>
         {/* A Modal covers the app's own ToastHost. */}
-        <ToastHost />
+        <ToastHost shouldAnnounce={false} />
       </KeyboardAvoidingView>
     </Modal>
   );

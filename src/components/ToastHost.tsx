@@ -10,18 +10,27 @@ import { useStores } from '../hooks/useStores';
 import { useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const APPEARANCES = {
   success: { icon: CircleCheck, background: 'bg-text', durationInMilliseconds: 2_500 },
   error: { icon: CircleAlert, background: 'bg-error', durationInMilliseconds: 6_000 },
 };
 
-/** Shows the current toast at the top of the window, where the keyboard cannot cover it. */
-export function ToastHost(): ReactElement | null {
+interface ToastHostProps {
+  /** False for a second host, so that the screen reader speaks each toast once. */
+  shouldAnnounce?: boolean;
+}
+
+/**
+ * Shows the current toast over the header row, where the keyboard cannot cover it. It hides the
+ * Back button, so a touch dismisses it.
+ */
+export function ToastHost({ shouldAnnounce = true }: ToastHostProps): ReactElement | null {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const { toast, hideToast } = useStore(useStores().toast);
-  useAnnouncement(toast?.message);
+  useAnnouncement(shouldAnnounce ? toast?.message : undefined);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -32,21 +41,17 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const { icon, background } = APPEARANCES[toast.tone];
   return (
-    <View
-      style={[
-        tw`absolute end-0 start-0 items-center px-5 pt-2`,
-        { top: insets.top, pointerEvents: 'none' },
-      ]}
-    >
-      <View
+    <View style={[tw`absolute end-0 start-0 px-2`, { top: insets.top }]}>
+      <Touchable
+        onPress={hideToast}
         role="alert"
-        style={tw`max-w-full flex-row items-center gap-2 rounded-button px-4 py-3 ${background}`}
+        style={tw`min-h-14 flex-row items-center gap-3 rounded-button px-4 py-2 ${background}`}
       >
         <Icon icon={icon} size={20} color="background" />
-        <Text variant="label" color="background" style={tw`shrink`}>
+        <Text variant="toast" color="background" style={tw`shrink`}>
           {toast.message}
         </Text>
-      </View>
+      </Touchable>
     </View>
   );
 }

@@ -84,7 +84,9 @@ export const TYPOGRAPHY = {
   title: { fontSize: 28, lineHeight: 38, weight: 'semibold', maxScale: 1.25 },
   heading: { fontSize: 18, lineHeight: 26, weight: 'semibold', maxScale: 1.75 },
   body: { fontSize: 16, lineHeight: 24, weight: 'regular', maxScale: 2 },
+  input: { fontSize: 16, lineHeight: 25, weight: 'regular', maxScale: 1.75 },
   label: { fontSize: 14, lineHeight: 20, weight: 'medium', maxScale: 2 },
+  toast: { fontSize: 14, lineHeight: 21, weight: 'medium', maxScale: 1.5 },
   caption: { fontSize: 13, lineHeight: 19, weight: 'regular', maxScale: 2 },
   tab: { fontSize: 12, lineHeight: 18, weight: 'regular', maxScale: 1.15 },
 } as const;

@@ -34,13 +34,16 @@ export function ReminderDeliveryRow({
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet title={title} onClose={() => setIsSheetOpen(false)}>
+        <Sheet
+          title={title}
+          onClose={() => setIsSheetOpen(false)}
+          footer={<Button label={t('common.openSettings')} onPress={openSystemSettings} />}
+        >
           <Text color="textMuted">{t(`reminders.delivery.${topic}.message`)}</Text>
           <Card>
             <Text weight="medium">{t(`reminders.delivery.${topic}.instruction`)}</Text>
           </Card>
           <Footnote message={footnote} />
-          <Button label={t('common.openSettings')} onPress={openSystemSettings} />
         </Sheet>
       )}
     </>

@@ -54,12 +54,7 @@ export function TrackingRow(): ReactElement {
         />
       );
     }
-    return (
-      <>
-        <Text color="textMuted">{t('settings.trackingSystemHint')}</Text>
-        <Button label={t('common.openSettings')} onPress={openSystemSettings} />
-      </>
-    );
+    return <Button label={t('common.openSettings')} onPress={openSystemSettings} />;
   }
 
   return (
@@ -71,9 +66,15 @@ export function TrackingRow(): ReactElement {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet title={t('settings.tracking')} onClose={() => setIsSheetOpen(false)}>
+        <Sheet
+          title={t('settings.tracking')}
+          onClose={() => setIsSheetOpen(false)}
+          footer={renderChoice()}
+        >
           <Text color="textMuted">{t('onboarding.tracking.adsMessage')}</Text>
-          {renderChoice()}
+          {tracking.hasSystemPrompt && status !== 'unknown' && (
+            <Text color="textMuted">{t('settings.trackingSystemHint')}</Text>
+          )}
         </Sheet>
       )}
     </>
