@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsStacked } from '../hooks/useIsStacked';
 import { useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -36,6 +37,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { tw, colors } = useTheme();
+  const isStacked = useIsStacked();
   const { background } = APPEARANCES[isDisabled && variant !== 'plain' ? 'disabled' : variant];
   const { foreground } = APPEARANCES[isDisabled ? 'disabled' : variant];
   return (
@@ -49,7 +51,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon icon={icon} size={20} color={foreground} />}
+      {icon && !isBusy && !isStacked && <Icon icon={icon} size={20} color={foreground} />}
       <Text weight="semibold" color={foreground} align="center" style={tw`shrink`}>
         {label}
       </Text>

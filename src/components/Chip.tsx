@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
+import { useIsStacked } from '../hooks/useIsStacked';
 import { useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -26,6 +27,7 @@ export function Chip({
   isCompact = false,
 }: ChipProps): ReactElement {
   const { tw } = useTheme();
+  const isStacked = useIsStacked();
   const color = isSelected ? 'primary' : 'text';
   const leadingIcon = isSelected && !isCompact ? Check : icon;
   return (
@@ -34,7 +36,8 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       style={tw.style(
-        'min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-summary border px-3.5 py-1',
+        'min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-summary border px-3.5',
+        isStacked ? 'py-2' : 'py-1',
         isSelected ? 'border-primary bg-primaryContainer' : 'border-inputBorder bg-surface',
         isCompact && (isSelected ? 'grow border-2 px-[7px]' : 'grow px-2'),
       )}

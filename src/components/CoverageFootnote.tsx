@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Footnote } from './Footnote';
 
-export function CoverageFootnote(): ReactElement {
+export function CoverageFootnote({ title }: { title?: string }): ReactElement {
   const { t } = useTranslation();
-  return <Footnote icon={Users} title={t('coverage.title')} message={t('coverage.message')} />;
+  return (
+    <Footnote icon={Users} title={title ?? t('coverage.title')} message={t('coverage.message')} />
+  );
 }

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { SCREEN_PADDING, TYPOGRAPHY, type ColorName } from '../constants/theme';
 import { isolateLeftToRight } from '../domain/bidi';
+import { useIsStacked } from '../hooks/useIsStacked';
 import { useTheme } from '../hooks/useTheme';
 import { Text } from './Text';
 
@@ -20,6 +21,14 @@ const UNIT_GAP = 10;
 const UNIT_SCALE = 0.45;
 /** An upper bound on the mean character width of Readex Pro SemiBold, in ems. */
 const CHARACTER_WIDTH = 0.6;
+const UNIT_LINE_HEIGHT_IN_EMS = 1.4;
+
+function getFittingFontSize(characterCount: number, width: number): number {
+  return Math.min(
+    TYPOGRAPHY.display.fontSize,
+    Math.floor(width / (CHARACTER_WIDTH * characterCount)),
+  );
+}
 
 /** The main figure of a full-width card, on one line at the largest size that fits. */
 export function Figure({
@@ -30,22 +39,33 @@ export function Figure({
   unitColor = 'onSummaryMuted',
 }: FigureProps): ReactElement {
   const { tw } = useTheme();
-  const availableWidth =
-    useWindowDimensions().width - 2 * (SCREEN_PADDING + CARD_PADDING) - UNIT_GAP;
-  const widthInEms = CHARACTER_WIDTH * (value.length + (unit.length + 1) * UNIT_SCALE);
-  const fontSize = Math.min(TYPOGRAPHY.display.fontSize, Math.floor(availableWidth / widthInEms));
-  const unitText = (
+  const isStacked = useIsStacked();
+  const availableWidth = useWindowDimensions().width - 2 * (SCREEN_PADDING + CARD_PADDING);
+  const fontSize = isStacked
+    ? getFittingFontSize(value.length, availableWidth)
+    : getFittingFontSize(value.length + (unit.length + 1) * UNIT_SCALE, availableWidth - UNIT_GAP);
+  const unitFontSize = fontSize * UNIT_SCALE;
+  // The height must not depend on `unit`: an empty unit keeps its own line when stacked, and
+  // otherwise the unit's line fits within the value's.
+  const unitText = isStacked ? (
+    <Text variant="caption" weight="medium" color={unitColor}>
+      {unit || '\u00A0'}
+    </Text>
+  ) : (
     <Text
       variant="display"
       weight="medium"
       color={unitColor}
-      style={{ fontSize: fontSize * UNIT_SCALE }}
+      style={{ fontSize: unitFontSize, lineHeight: unitFontSize * UNIT_LINE_HEIGHT_IN_EMS }}
     >
       {unit}
     </Text>
   );
   return (
-    <View accessible style={[tw`flex-row items-baseline`, { gap: UNIT_GAP }]}>
+    <View
+      accessible
+      style={isStacked ? tw`items-start` : [tw`flex-row items-baseline`, { gap: UNIT_GAP }]}
+    >
       {unitPosition === 'before' && unitText}
       <Text variant="display" color={color} style={{ fontSize }}>
         {isolateLeftToRight(value)}

@@ -16,8 +16,10 @@ interface ListItemProps extends AccessibilityProps {
   tone?: Tone;
   title: string;
   subtitle?: string;
-  /** A badge or figure. Without it a pressable item shows a chevron. */
+  /** A badge or figure. */
   trailing?: ReactNode;
+  /** By default, true for a pressable item without `trailing`. */
+  hasChevron?: boolean;
   /** Shown under the row, within the same card and press target. */
   footer?: ReactNode;
   onPress?: () => void;
@@ -32,15 +34,27 @@ export function ListItem({
   trailing,
   footer,
   onPress,
+  hasChevron = onPress !== undefined && !trailing,
   ...accessibilityProps
 }: ListItemProps): ReactElement {
   const { tw } = useTheme();
   const isStacked = useIsStacked();
   const style = tw`gap-2.5 rounded-card bg-surface px-4 py-3.5`;
+  const tile = <IconTile icon={icon} tone={tone} />;
+  const chevron = hasChevron && (
+    <Icon icon={ChevronRight} size={20} color="textMuted" isDirectional />
+  );
   const content = (
     <>
       <View style={tw.style('gap-3', isStacked ? 'items-start' : 'flex-row items-center')}>
-        <IconTile icon={icon} tone={tone} />
+        {isStacked ? (
+          <View style={tw`flex-row items-center justify-between self-stretch`}>
+            {tile}
+            {chevron}
+          </View>
+        ) : (
+          tile
+        )}
         <View style={isStacked ? tw`self-stretch` : tw`flex-1`}>
           <Text weight="medium">{title}</Text>
           {subtitle !== undefined && (
@@ -50,9 +64,7 @@ export function ListItem({
           )}
         </View>
         {trailing}
-        {onPress && !trailing && !isStacked && (
-          <Icon icon={ChevronRight} size={20} color="textMuted" isDirectional />
-        )}
+        {!isStacked && chevron}
       </View>
       {footer}
     </>

@@ -40,7 +40,10 @@ export function Notice({ tone, title, message, action }: NoticeProps): ReactElem
           {message}
         </Text>
         {action && (
-          <Touchable onPress={() => action.onPress()} style={tw`-mb-3 min-h-12 justify-center`}>
+          <Touchable
+            onPress={() => action.onPress()}
+            style={tw.style('min-h-12 justify-center', !isStacked && '-mb-3')}
+          >
             <Text variant="label" weight="semibold" color={foreground} style={tw`underline`}>
               {action.label}
             </Text>

@@ -54,6 +54,7 @@ export function ReminderListItem({
       title={title}
       subtitle={subtitle}
       trailing={!isBadgeBelow && badge}
+      hasChevron={false}
       footer={
         <>
           {isBadgeBelow && <View style={[tw`items-start`, TEXT_INDENT_STYLE]}>{badge}</View>}

@@ -11,7 +11,7 @@ export function DisclaimerScreen(): ReactElement {
   return (
     <Screen header={<Header title={t('settings.disclaimer')} />}>
       <DisclaimerCard />
-      <CoverageFootnote />
+      <CoverageFootnote title={t('coverage.gratuityTitle')} />
     </Screen>
   );
 }

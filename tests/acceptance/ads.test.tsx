@@ -41,7 +41,7 @@ describe('starting the SDK', () => {
     await press('Accept');
     expect(ads.initializeCount).toBe(0);
 
-    await press('Allow');
+    await press('Allow tracking');
 
     expect(ads.initializeCount).toBe(1);
   });

@@ -97,7 +97,7 @@ test.each([
 
     await press('Backup and restore');
     await pickFile(services, resaveFile(content));
-    await press('Restore');
+    await press('Restore data');
     await press('Back');
 
     expect(await readListsAndNotifications(services)).toEqual(expected);
@@ -120,7 +120,7 @@ describe('restoring', () => {
     const services = await openBackupScreen('premium');
     await pickFile(services, BACKUP_TEXT);
 
-    await press('Restore');
+    await press('Restore data');
 
     expect(readData(services, 'reminder:salary').dayOfMonth).toBe(28);
   });
@@ -130,7 +130,7 @@ describe('restoring', () => {
     const expectedInputs = readData(services, 'rememberedInputs');
     await pickFile(services, BACKUP_TEXT);
 
-    await press('Restore');
+    await press('Restore data');
 
     expect(readData(services, 'rememberedInputs')).toEqual(expectedInputs);
   });
@@ -138,7 +138,7 @@ describe('restoring', () => {
   test('the same file again has nothing to add', async () => {
     const services = await openBackupScreen('premiumWithoutData');
     await pickFile(services, BACKUP_TEXT);
-    await press('Restore');
+    await press('Restore data');
 
     await pickFile(services, BACKUP_TEXT);
 
@@ -149,7 +149,7 @@ describe('restoring', () => {
     const services = await openBackupScreen('premiumWithoutData');
     await pickFile(services, BACKUP_TEXT);
 
-    await press('Restore');
+    await press('Restore data');
 
     expect(services.scheduler.permission.promptCount).toBe(1);
   });
@@ -159,7 +159,7 @@ describe('restoring', () => {
     await pickFile(services, BACKUP_TEXT);
     services.storage.shouldFailWrites = true;
 
-    await press('Restore');
+    await press('Restore data');
 
     expect(screen.getByText(/could not store this change/)).toBeOnTheScreen();
     expect(screen.getByText('8 new')).toBeOnTheScreen();

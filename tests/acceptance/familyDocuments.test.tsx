@@ -139,7 +139,7 @@ describe('saving an Emirates ID', () => {
     const services = await renderReminders({ reminders: [SARA_RESIDENCY] });
     await saveSaraEmiratesId('14032029');
 
-    await press('Update residency reminder');
+    await press('Update it');
 
     expect(listStoredResidencies(services)).toMatchObject([
       { title: 'Visa', dueDate: '2029-03-14' },
@@ -175,7 +175,7 @@ test.each([
 ])('Renewed with %s stores the date %s', async (chipLabel, expectedDate) => {
   const services = await renderReminders({ reminders: [SARA_RESIDENCY] });
   await press(/Visa/);
-  await press('Renewed');
+  await press('Renewed? Set the new date');
 
   await press(chipLabel, 'radio');
   await press('Save');

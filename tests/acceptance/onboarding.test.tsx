@@ -47,7 +47,7 @@ test('the disclaimer says that the app has no link to any government body', asyn
 });
 
 test.each([
-  ['Allow', 'granted'],
+  ['Allow tracking', 'granted'],
   ['Don’t allow', 'denied'],
 ])('without a system prompt, %s stores the tracking status %s', async (label, expectedStatus) => {
   const services = await reachTrackingStep(false);
@@ -60,7 +60,7 @@ test.each([
 test('with a system prompt, the app offers no choice of its own', async () => {
   await reachTrackingStep(true);
 
-  expect(screen.queryByRole('button', { name: 'Allow' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Allow tracking' })).not.toBeOnTheScreen();
 });
 
 test('with a system prompt, Continue stores the answer given to the system', async () => {
@@ -74,7 +74,7 @@ test('with a system prompt, Continue stores the answer given to the system', asy
 
 test('a restart after onboarding opens Home', async () => {
   const services = await reachTrackingStep(false);
-  await press('Allow');
+  await press('Allow tracking');
 
   await restartApp(services);
 

@@ -36,7 +36,7 @@ function disableRecognizer({ expiryReader }) {
   expiryReader.isAvailable = false;
 }
 
-function slowDownRecognizer({ expiryReader }) {
+function delayRecognizer({ expiryReader }) {
   expiryReader.delayInMilliseconds = 2_000;
 }
 
@@ -150,7 +150,7 @@ describe('framing', () => {
   });
 
   test('the shutter is busy while the photo is read', async () => {
-    await scanCard(slowDownRecognizer);
+    await scanCard(delayRecognizer);
 
     expect(screen.getByText('Reading the dates')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Take photo', busy: true })).toBeDisabled();
@@ -279,7 +279,7 @@ describe('privacy', () => {
   });
 
   test('the photo is deleted when the Scanner closes during reading', async () => {
-    const { expiryReader, files } = await scanCard(slowDownRecognizer);
+    const { expiryReader, files } = await scanCard(delayRecognizer);
     expect(files.cachedUris.size).toBe(1);
 
     await press('Close');

@@ -130,7 +130,7 @@ describe('tracking', () => {
     await openSettings(setSystemPrompt(false));
 
     await press(/^Ad tracking/);
-    await press('Allow', 'radio');
+    await press('Allow tracking', 'radio');
 
     expect(screen.getByText('Allowed')).toBeOnTheScreen();
   });

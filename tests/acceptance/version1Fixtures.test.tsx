@@ -27,7 +27,7 @@ async function restoreBackupFile() {
   await openTab('Settings');
   await press('Backup and restore');
   await press('Restore from a file');
-  await press('Restore');
+  await press('Restore data');
   await press('Back');
 }
 

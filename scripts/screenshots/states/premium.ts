@@ -1,4 +1,5 @@
 import type { FakeServices } from '../../../dev/createFakeServices';
+import { formatStorePrice } from '../../../src/domain/storePrices';
 import type { PreviewPage } from '../../browser/previewPage';
 import type { ScreenState } from '../screenState';
 
@@ -18,13 +19,13 @@ async function openPaywall(app: PreviewPage): Promise<void> {
   await app.press(app.t('premium.status.seePlans'));
 }
 
-function slowDownStore({ billing }: FakeServices): void {
+function delayStore({ billing }: FakeServices): void {
   billing.mode = 'slow';
   billing.delayInMilliseconds = 600_000;
 }
 
-function getBuyLabel({ t }: PreviewPage): string {
-  return t('premium.plans.yearly.buy', { price: 'AED 47.99' });
+function getBuyLabel({ t, language }: PreviewPage): string {
+  return t('premium.plans.yearly.buy', { price: formatStorePrice('AED 47.99', language) });
 }
 
 function getRestoreLabel({ t }: PreviewPage): string {
@@ -53,7 +54,7 @@ const PAYWALL_STATES: ScreenState[] = [
   {
     name: 'paywall-loading',
     scenario: 'free',
-    configureFakes: slowDownStore,
+    configureFakes: delayStore,
     navigate: openPaywall,
   },
   {
@@ -72,10 +73,10 @@ const PAYWALL_STATES: ScreenState[] = [
       await app.press(app.t('premium.plans.lifetime.name'), 'radio');
     },
   },
-  createRequestState('buying', getBuyLabel, slowDownStore),
+  createRequestState('buying', getBuyLabel, delayStore),
   createRequestState('pending', getBuyLabel, ({ billing }) => (billing.mode = 'pending')),
   createRequestState('failed', getBuyLabel, ({ billing }) => (billing.mode = 'refuse')),
-  createRequestState('restoring', getRestoreLabel, slowDownStore),
+  createRequestState('restoring', getRestoreLabel, delayStore),
   createRequestState(
     'restored',
     getRestoreLabel,

@@ -15,6 +15,7 @@ import { getBackupFileName, serializeBackup } from '../../domain/backupFile';
 import { hasRememberedInputs } from '../../domain/restorePlan';
 import { useCalculations, useReminders, useToday } from '../../hooks/storeSelectors';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useIsStacked } from '../../hooks/useIsStacked';
 import { useServices } from '../../hooks/useServices';
 import { BackupSummaryCard } from './BackupSummaryCard';
 import type { BackupPicker } from './useBackupPicker';
@@ -24,6 +25,7 @@ export function BackupOverview({ picker }: { picker: BackupPicker }): ReactEleme
   const { t } = useTranslation();
   const { clock, files } = useServices();
   const { showError } = useFeedback();
+  const isStacked = useIsStacked();
   const today = useToday();
   const data = useUserData();
   const unreadableCount =
@@ -49,6 +51,17 @@ export function BackupOverview({ picker }: { picker: BackupPicker }): ReactEleme
     return hasRememberedInputs(data) ? t('backup.includesRememberedInputs') : undefined;
   }
 
+  // With large text two buttons in the footer leave little room for the content.
+  const isRestoreInContent = isStacked && hasData;
+  const restoreButton = (
+    <Button
+      label={t('backup.chooseFile')}
+      variant={hasData ? 'secondary' : 'primary'}
+      isBusy={picker.isPicking}
+      onPress={picker.pickBackup}
+    />
+  );
+  const salaryNotice = hasData && <Notice tone="warning" message={t('backup.salaryNotice')} />;
   return (
     <Screen
       header={<Header title={t('backup.title')} />}
@@ -62,17 +75,14 @@ export function BackupOverview({ picker }: { picker: BackupPicker }): ReactEleme
               onPress={shareBackup}
             />
           )}
-          <Button
-            label={t('backup.chooseFile')}
-            variant={hasData ? 'secondary' : 'primary'}
-            isBusy={picker.isPicking}
-            onPress={picker.pickBackup}
-          />
+          {!isRestoreInContent && restoreButton}
         </Footer>
       }
     >
+      {isStacked && salaryNotice}
       <BackupSummaryCard title={t('backup.onThisPhone')} data={data} caption={getCaption()} />
       {unreadableCount > 0 && <Notice tone="warning" message={t('backup.unreadableRecords')} />}
+      {isRestoreInContent && restoreButton}
       <DividedCard>
         <Explanation
           icon={Archive}
@@ -85,7 +95,7 @@ export function BackupOverview({ picker }: { picker: BackupPicker }): ReactEleme
           message={t('backup.restoreMessage')}
         />
       </DividedCard>
-      {hasData && <Notice tone="warning" message={t('backup.salaryNotice')} />}
+      {!isStacked && salaryNotice}
     </Screen>
   );
 }

@@ -7,9 +7,8 @@ import { Card } from '../../components/Card';
 import { PurchaseNotice } from '../../components/PurchaseNotice';
 import { Text } from '../../components/Text';
 import { FREE_REMINDER_LIMIT } from '../../constants/limits';
-import { useFeedback } from '../../hooks/useFeedback';
 import { useOpenPaywall } from '../../hooks/useOpenPaywall';
-import { usePurchases } from '../../hooks/usePurchases';
+import { usePurchaseRestore } from '../../hooks/usePurchaseRestore';
 import { useTheme } from '../../hooks/useTheme';
 import type { PremiumFeature } from '../../navigation/routes';
 
@@ -18,13 +17,7 @@ export function PremiumOffer({ feature }: { feature: PremiumFeature }): ReactEle
   const { t } = useTranslation();
   const { tw } = useTheme();
   const openPaywall = useOpenPaywall();
-  const { showSuccess } = useFeedback();
-  const purchases = usePurchases();
-
-  async function restorePurchases(): Promise<void> {
-    if ((await purchases.restorePurchases()) === 'restored') showSuccess(t('premium.restored'));
-  }
-
+  const { status, restorePurchases } = usePurchaseRestore();
   return (
     <Card style={tw`pb-1`}>
       <View style={tw`gap-0.5`}>
@@ -37,7 +30,7 @@ export function PremiumOffer({ feature }: { feature: PremiumFeature }): ReactEle
           })}
         </Text>
       </View>
-      <PurchaseNotice status={purchases.status} />
+      <PurchaseNotice status={status} />
       <View>
         <Button
           label={t('backup.preview.seePremium')}
@@ -47,7 +40,7 @@ export function PremiumOffer({ feature }: { feature: PremiumFeature }): ReactEle
         <Button
           label={t('premium.status.restore')}
           variant="plain"
-          isBusy={purchases.status === 'restoring'}
+          isBusy={status === 'restoring'}
           onPress={restorePurchases}
         />
       </View>

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useTheme } from '../../hooks/useTheme';
 import type { GratuityDescription } from './describeGratuityStatus';
 
+/** Hidden from screen readers, because the label of the enclosing button has the same text. */
 export function GratuityEstimate({
   caption,
   figure,
@@ -16,7 +17,7 @@ export function GratuityEstimate({
 }: GratuityDescription): ReactElement {
   const { tw } = useTheme();
   return (
-    <View style={tw`mt-2`}>
+    <View aria-hidden style={tw`mt-2`}>
       <Text variant="caption" color="onSummaryMuted">
         {caption}
       </Text>

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { LanguageOptions } from '../../components/LanguageOptions';
 import { Logo } from '../../components/Logo';
 import { Text } from '../../components/Text';
+import { useIsStacked } from '../../hooks/useIsStacked';
 import { useTheme } from '../../hooks/useTheme';
 import type { RootScreenProps } from '../../navigation/routes';
 import { OnboardingStep } from './OnboardingStep';
@@ -15,6 +16,8 @@ export function OnboardingLanguageScreen({
 }: RootScreenProps<'OnboardingLanguage'>): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const isStacked = useIsStacked();
+  const introduction = <Text color="textMuted">{t('onboarding.introduction')}</Text>;
   return (
     <OnboardingStep
       stepNumber={1}
@@ -26,16 +29,17 @@ export function OnboardingLanguageScreen({
       }
     >
       <View style={tw`grow justify-center gap-3 py-6`}>
-        <Logo size={72} />
+        {!isStacked && <Logo size={72} />}
         <Text role="heading" variant="display" style={tw`mt-3`}>
           {t('onboarding.headline')}
         </Text>
         <Text variant="title" weight="regular" color="textMuted">
           {t('onboarding.otherLanguageHeadline')}
         </Text>
-        <Text color="textMuted">{t('onboarding.introduction')}</Text>
+        {!isStacked && introduction}
       </View>
       <LanguageOptions />
+      {isStacked && introduction}
     </OnboardingStep>
   );
 }

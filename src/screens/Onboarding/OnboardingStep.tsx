@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Footer } from '../../components/Footer';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { useIsStacked } from '../../hooks/useIsStacked';
 import { useTheme } from '../../hooks/useTheme';
 
 const STEP_NUMBERS = [1, 2, 3] as const;
@@ -22,8 +23,9 @@ export function OnboardingStep({
 }: OnboardingStepProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const isStacked = useIsStacked();
   const footer = (
-    <Footer style={tw`border-t-0 bg-background`}>
+    <Footer style={tw.style('bg-background', !isStacked && 'border-t-0')}>
       <View
         accessible
         role="img"

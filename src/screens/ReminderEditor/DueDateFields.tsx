@@ -34,7 +34,6 @@ export function DueDateFields({ form, type, storedDueDate }: DueDateFieldsProps)
   const [isRenewing, setIsRenewing] = useState(false);
   const canScan = useIsPremium() && isDocumentType(type);
   const canRenew = storedDueDate !== null && !isRenewing;
-  const buttonStyle = !isStacked && tw`flex-1`;
 
   function openScanner(): void {
     Keyboard.dismiss();
@@ -59,7 +58,7 @@ export function DueDateFields({ form, type, storedDueDate }: DueDateFieldsProps)
               icon={RefreshCw}
               label={t('reminders.renewal.action')}
               onPress={() => setIsRenewing(true)}
-              style={buttonStyle}
+              style={!isStacked && tw`flex-1`}
             />
           )}
           {canScan && (
@@ -68,7 +67,7 @@ export function DueDateFields({ form, type, storedDueDate }: DueDateFieldsProps)
               icon={ScanLine}
               label={t('reminders.scanId')}
               onPress={openScanner}
-              style={buttonStyle}
+              style={!isStacked && !canRenew && tw`flex-1`}
             />
           )}
         </View>

@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '../../components/fields/SubmitButton';
-import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/FormScreen';
 import { Header } from '../../components/Header';
 import type { Reminder } from '../../domain/reminder';
@@ -13,15 +12,10 @@ import { DayOfMonthField } from './DayOfMonthField';
 import { DeleteReminderButton } from './DeleteReminderButton';
 import { DiscardConfirmation } from './DiscardConfirmation';
 import { DueDateFields } from './DueDateFields';
+import { NameFields } from './NameFields';
 import { NextAlertCard } from './NextAlertCard';
 import { OffsetsField } from './OffsetsField';
-import { PersonField } from './PersonField';
-import {
-  createReminderFormSchema,
-  getInitialTitle,
-  setDueDate,
-  toReminderFormValues,
-} from './reminderFormSchema';
+import { createReminderFormSchema, setDueDate, toReminderFormValues } from './reminderFormSchema';
 import { ResidencyOfferSheet } from './ResidencyOfferSheet';
 import { TypeField } from './TypeField';
 import { useCloseEditor } from './useCloseEditor';
@@ -46,10 +40,8 @@ export function ReminderForm({
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
   const { isClosing, closeEditor } = useCloseEditor();
-  const { saveValues, residencyOffer, acceptResidencyOffer, closeResidencyOffer } = useSaveReminder(
-    storedReminder?.id,
-    closeEditor,
-  );
+  const { saveValues, residencyOffer, acceptResidencyOffer, declineResidencyOffer } =
+    useSaveReminder(storedReminder?.id, closeEditor);
 
   useEffect(() => {
     if (scannedDate === undefined) return;
@@ -73,13 +65,7 @@ export function ReminderForm({
       action={<SubmitButton form={form} label={t('common.save')} onSubmit={saveValues} />}
     >
       <TypeField form={form} type={type} />
-      <TextField
-        control={control}
-        name="title"
-        label={t('reminders.editor.title')}
-        placeholder={getInitialTitle(type, t) || t('reminders.editor.titlePlaceholder')}
-      />
-      <PersonField control={control} isLast={type === 'salary'} />
+      <NameFields control={control} type={type} />
       {type === 'salary' ? (
         <DayOfMonthField control={control} />
       ) : (
@@ -96,7 +82,7 @@ export function ReminderForm({
         <ResidencyOfferSheet
           offer={residencyOffer}
           onAccept={() => acceptResidencyOffer(residencyOffer)}
-          onDecline={closeResidencyOffer}
+          onDecline={declineResidencyOffer}
         />
       )}
     </FormScreen>

@@ -16,7 +16,7 @@ interface ReminderSaving {
   /** Set between saving an Emirates ID and the user's answer. */
   residencyOffer: ResidencyOffer | null;
   acceptResidencyOffer(offer: ResidencyOffer): Promise<void>;
-  closeResidencyOffer(): void;
+  declineResidencyOffer(): void;
 }
 
 /** Stores the reminder, asks for permission, offers a residency reminder, then calls `onFinished`. */
@@ -36,9 +36,8 @@ export function useSaveReminder(
 
   async function storeDraft(draft: ReminderDraft, retry: () => void): Promise<SaveOutcome> {
     const outcome = await reminders.getState().saveReminder(draft);
-    if (outcome === 'saved') showSuccess(t('reminders.editor.saved'));
-    else if (outcome === 'limitReached') openPaywall('reminders', retry);
-    else showWriteError(outcome);
+    if (outcome === 'limitReached') openPaywall('reminders', retry);
+    else if (outcome !== 'saved') showWriteError(outcome);
     return outcome;
   }
 
@@ -51,7 +50,7 @@ export function useSaveReminder(
       await notifications.getState().requestPermission();
       const offer = findResidencyOffer(draft, reminders.getState().reminders);
       if (offer) setResidencyOffer(offer);
-      else onFinished();
+      else confirmAndFinish();
     }
     isSavingRef.current = false;
   }
@@ -70,13 +69,26 @@ export function useSaveReminder(
     };
     const outcome = await storeDraft(draft, () => acceptResidencyOffer(offer));
     // After a failed write the offer stays, so that it can be accepted again.
-    if (outcome !== 'writeFailed') closeResidencyOffer();
+    if (outcome === 'writeFailed') return;
+    // Over the Paywall, a confirmation would suggest that the residency reminder was saved.
+    if (outcome === 'saved') confirmAndFinish();
+    else finishSaving();
   }
 
-  function closeResidencyOffer(): void {
+  function confirmAndFinish(): void {
+    showSuccess(t('reminders.editor.saved'));
+    finishSaving();
+  }
+
+  function finishSaving(): void {
     setResidencyOffer(null);
     onFinished();
   }
 
-  return { saveValues, residencyOffer, acceptResidencyOffer, closeResidencyOffer };
+  return {
+    saveValues,
+    residencyOffer,
+    acceptResidencyOffer,
+    declineResidencyOffer: confirmAndFinish,
+  };
 }

@@ -1,18 +1,15 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
+import { IllustrationBadge } from '../../components/IllustrationBadge';
+import { SummaryGradient } from '../../components/SummaryGradient';
 import { useDirection } from '../../hooks/useDirection';
 import { useTheme } from '../../hooks/useTheme';
 
-const GRADIENT_START = { x: 0, y: 0 };
-const GRADIENT_END = { x: 1, y: 1 };
-
 /** An identity card in front of a second card, with a bell on its corner. */
 export function RemindersIllustration(): ReactElement {
-  const { tw, colors } = useTheme();
+  const { tw } = useTheme();
   const rotationSign = useDirection() === 'rtl' ? -1 : 1;
   return (
     <View style={tw`h-37 w-56`}>
@@ -28,12 +25,7 @@ export function RemindersIllustration(): ReactElement {
           { transform: [{ rotate: `${4 * rotationSign}deg` }] },
         ]}
       >
-        <LinearGradient
-          colors={[colors.summaryStart, colors.summaryEnd]}
-          start={GRADIENT_START}
-          end={GRADIENT_END}
-          style={tw`absolute inset-0`}
-        />
+        <SummaryGradient />
         <View style={tw`flex-row items-center gap-3`}>
           <View style={tw`h-11 w-9 rounded-xl bg-white/20`} />
           <View style={tw`flex-1 gap-2.5`}>
@@ -43,11 +35,7 @@ export function RemindersIllustration(): ReactElement {
         </View>
         <View style={tw`h-2 w-16 rounded-full bg-summaryAccent`} />
       </View>
-      <View
-        style={tw`absolute end-0 top-1 h-11 w-11 items-center justify-center rounded-full bg-warningContainer`}
-      >
-        <Icon icon={Bell} color="warning" />
-      </View>
+      <IllustrationBadge icon={Bell} />
     </View>
   );
 }

@@ -68,7 +68,7 @@ export function Viewfinder({ isCameraOn, onResult }: ViewfinderProps): ReactElem
             {title}
           </Text>
           <Text variant="label" weight="regular" align="center">
-            {t('scanner.framingMessage')}
+            {t(isReading ? 'scanner.privacyNote' : 'scanner.framingMessage')}
           </Text>
         </View>
       </ScrollView>

@@ -10,7 +10,7 @@ import { PurchaseNotice } from '../../components/PurchaseNotice';
 import { getPremiumStatus } from '../../domain/premiumStatus';
 import { useEntitlement, useIsPremium } from '../../hooks/storeSelectors';
 import { useFeedback } from '../../hooks/useFeedback';
-import { usePurchases } from '../../hooks/usePurchases';
+import { usePurchaseRestore } from '../../hooks/usePurchaseRestore';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import { PremiumStatusCard } from './PremiumStatusCard';
@@ -31,13 +31,9 @@ function StoreActions({ isSubscriber }: { isSubscriber: boolean }): ReactElement
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { billing } = useServices();
-  const { showSuccess, showError } = useFeedback();
-  const { status, restorePurchases } = usePurchases();
+  const { showError } = useFeedback();
+  const { status, restorePurchases } = usePurchaseRestore();
   const isRestoring = status === 'restoring';
-
-  async function restoreAndConfirm(): Promise<void> {
-    if ((await restorePurchases()) === 'restored') showSuccess(t('premium.restored'));
-  }
 
   function manageSubscription(): void {
     billing.openSubscriptionManagement().catch(() => showError(t('errors.openFailed')));
@@ -45,6 +41,7 @@ function StoreActions({ isSubscriber }: { isSubscriber: boolean }): ReactElement
 
   return (
     <>
+      <PurchaseNotice status={status} />
       <DividedCard>
         {isSubscriber && (
           <ListItem
@@ -59,10 +56,9 @@ function StoreActions({ isSubscriber }: { isSubscriber: boolean }): ReactElement
           subtitle={isRestoring ? t('premium.restoring') : undefined}
           trailing={isRestoring && <ActivityIndicator aria-hidden color={colors.primary} />}
           aria-busy={isRestoring}
-          onPress={() => void restoreAndConfirm()}
+          onPress={() => void restorePurchases()}
         />
       </DividedCard>
-      <PurchaseNotice status={status} />
     </>
   );
 }

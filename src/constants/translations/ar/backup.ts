@@ -30,7 +30,7 @@ export const backup: TranslationOf<typeof english> = {
     inputsAddedMessage: 'الراتب وتاريخ بدء العمل',
     inputsKeptMessage: 'تبقى أرقام هذا الهاتف',
     nothingNew: 'لا جديد في هذه النسخة لإضافته.',
-    nothingOverwritten: 'لن يتغيّر شيء على هذا الهاتف ولن يُحذف.',
+    nothingOverwritten: 'لن يُستبدل أو يُحذف أي شيء موجود على هذا الهاتف.',
     freeLimitTitle: 'بعض العناصر يتطلب بريميوم',
     freeLimitMessage:
       'تتّسع الباقة المجانية لنتيجة واحدة و{{reminderLimit}} تذكيرات، لذا نبدأ بأحدث نتيجة وأقرب التذكيرات. احتفظ بالملف لتستعيد البقية لاحقاً.',
@@ -38,7 +38,7 @@ export const backup: TranslationOf<typeof english> = {
     maxLimitTitle: 'لا متّسع لبعض العناصر',
     maxLimitMessage:
       'يتّسع التطبيق لـ{{calculationLimit}} نتيجة و{{reminderLimit}} تذكير. احذف بعضها ثم استعد الملف مرة أخرى.',
-    restore: 'استعادة',
+    restore: 'استعادة البيانات',
     restored: 'تمت استعادة النسخة',
     partlyRestored: 'تمت استعادة جزء من النسخة',
   },
@@ -50,7 +50,7 @@ export const backup: TranslationOf<typeof english> = {
     },
     notBackup: {
       title: 'هذا الملف ليس نسخة من «مستحق»',
-      message: 'اختر الملف الذي يبدأ اسمه بـ \u2066mustahaq-backup\u2069.',
+      message: 'اختر الملف الذي يبدأ اسمه هكذا:\n\u2066mustahaq-backup\u2069',
     },
     damaged: {
       title: 'هذه النسخة تالفة',

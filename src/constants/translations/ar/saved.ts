@@ -4,7 +4,7 @@ import type { TranslationOf } from '../translationOf';
 export const saved: TranslationOf<typeof english> = {
   emptyTitle: 'لا توجد نتائج محفوظة بعد',
   emptyMessage: 'احفظ أي نتيجة لتجدها هنا وتقارنها لاحقاً.',
-  freeCount: 'المحفوظات المجانية: {{usedCount}} من {{maxCount}}',
+  freeCount: 'المحفوظات المجانية: {{usedCount}}\u00A0من\u00A0{{maxCount}}',
   overFreeLimit: 'نتائجك كلها باقية.',
   saveMore: 'احفظ المزيد مع بريميوم',
   unreadableTitle_zero: 'لا توجد نتائج تعذّرت قراءتها',

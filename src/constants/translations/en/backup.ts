@@ -27,7 +27,7 @@ export const backup = {
     inputsAddedMessage: 'Salary and start date',
     inputsKeptMessage: 'This phone keeps its own',
     nothingNew: 'This backup has nothing new to add.',
-    nothingOverwritten: 'Nothing on this phone is changed or deleted.',
+    nothingOverwritten: 'Nothing already on this phone is replaced or deleted.',
     freeLimitTitle: 'Some items need Premium',
     freeLimitMessage:
       'The free plan holds one calculation and {{reminderLimit}} reminders, newest and soonest first. Keep the file to restore the rest later.',
@@ -35,7 +35,7 @@ export const backup = {
     maxLimitTitle: 'Some items do not fit',
     maxLimitMessage:
       'Mustahaq holds up to {{calculationLimit}} calculations and {{reminderLimit}} reminders. Delete some, then restore this file again.',
-    restore: 'Restore',
+    restore: 'Restore data',
     restored: 'Backup restored',
     partlyRestored: 'Part of the backup restored',
   },

@@ -38,6 +38,7 @@ export const general = {
   },
   coverage: {
     title: 'Who this covers',
+    gratuityTitle: 'Who the gratuity estimate covers',
     message:
       'Foreign full-time employees in the private sector. Not UAE nationals, government staff, domestic workers, DIFC, ADGM, or service under the savings scheme.',
   },

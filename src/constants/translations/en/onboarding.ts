@@ -24,7 +24,7 @@ export const onboarding = {
       'If you allow tracking, your phone’s advertising ID is used to personalise ads across other companies’ apps.',
     choiceTitle: 'It is your choice',
     choiceMessage: 'Everything works the same either way. You can change it in Settings.',
-    allow: 'Allow',
+    allow: 'Allow tracking',
     deny: 'Don’t allow',
   },
 } as const;

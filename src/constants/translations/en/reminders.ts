@@ -21,12 +21,13 @@ export const reminders = {
   daysOverdue_one: '{{formattedCount}} day overdue',
   daysOverdue_other: '{{formattedCount}} days overdue',
   shortValidity:
-    'Renew it before the residency, which needs a passport valid for over {{dayCount}} days.',
+    'Too little time will be left to renew the residency (over {{dayCount}} days needed). Renew this first.',
   list: {
     emptyTitle: 'Never miss a renewal',
     emptyMessage: 'Add an expiry date and get an alert well before it is due.',
     freeCount: '{{usedCount}} of {{maxCount}} free reminders',
     overFreeLimit: 'You keep all your reminders. Adding more needs Premium.',
+    addMore: 'Add more with Premium',
     personFilter: 'Show reminders for',
     everyone: 'Everyone',
     me: 'Me',
@@ -47,7 +48,7 @@ export const reminders = {
     editTitle: 'Edit reminder',
     type: 'Type',
     title: 'Title',
-    titlePlaceholder: 'For example, car registration',
+    titlePlaceholder: 'Car insurance',
     defaultCustomTitle: 'Reminder',
     person: 'Person',
     expiryDate: 'Expiry date',
@@ -71,7 +72,7 @@ export const reminders = {
     allPassedMessage: 'Every alert for this date has passed. The reminder stays in your list.',
   },
   renewal: {
-    action: 'Renewed',
+    action: 'Renewed? Set the new date',
     title: 'Renewed for how long?',
     message: 'Counted from {{date}}. If the new date differs, type it above.',
     extension: '+{{duration}}',
@@ -82,7 +83,7 @@ export const reminders = {
     add: 'Add residency reminder',
     updateTitle: 'Update the residency too?',
     currentDate: 'Its reminder is still set for {{date}}.',
-    update: 'Update residency reminder',
+    update: 'Update it',
     decline: 'Not now',
   },
   deletion: {

@@ -27,7 +27,7 @@ export const settings = {
   },
   sources: {
     title: 'Sources',
-    introduction: 'Estimates follow these laws, as published in January 2027.',
+    introduction: 'Estimates follow these laws, as in force in January 2027.',
     labourLawTitle: 'Federal Decree-Law 33 of 2021',
     labourLawMessage:
       'Gratuity (Article 51), annual leave (29), unpaid leave (33), probation (9), notice (43), payment within 14 days (53), and the length of a year and a month (67).',

@@ -8,34 +8,51 @@ import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { TextField } from '../../components/fields/TextField';
 import { listPersonNames, suggestPersonNames } from '../../domain/familyDocuments';
+import type { ReminderType } from '../../domain/reminder';
+import { useIsStacked } from '../../hooks/useIsStacked';
 import { useStores } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
-import type { ReminderFormValues } from './reminderFormSchema';
+import { getInitialTitle, type ReminderFormValues } from './reminderFormSchema';
 
 const MAX_SUGGESTION_COUNT = 4;
 
-interface PersonFieldProps {
+interface NameFieldsProps {
   control: Control<ReminderFormValues>;
-  isLast: boolean;
+  type: ReminderType;
 }
 
-export function PersonField({ control, isLast }: PersonFieldProps): ReactElement {
+/** The reminder's title and person, with the people of other reminders as suggestions. */
+export function NameFields({ control, type }: NameFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const isStacked = useIsStacked();
   const { reminders } = useStores();
   const [names] = useState(() => listPersonNames(reminders.getState().reminders).sort());
   const { field } = useController({ control, name: 'person' });
   const suggestions = suggestPersonNames(names, field.value).slice(0, MAX_SUGGESTION_COUNT);
+  const columnStyle = !isStacked && tw`flex-1`;
   return (
     <View style={tw`gap-2`}>
-      <TextField
-        control={control}
-        name="person"
-        label={t('reminders.editor.person')}
-        placeholder={t('reminders.list.me')}
-        isOptional
-        isLast={isLast}
-      />
+      <View style={isStacked ? tw`gap-4` : tw`flex-row gap-3`}>
+        <View style={columnStyle}>
+          <TextField
+            control={control}
+            name="title"
+            label={t('reminders.editor.title')}
+            placeholder={getInitialTitle(type, t) || t('reminders.editor.titlePlaceholder')}
+          />
+        </View>
+        <View style={columnStyle}>
+          <TextField
+            control={control}
+            name="person"
+            label={t('reminders.editor.person')}
+            placeholder={t('reminders.list.me')}
+            isOptional
+            isLast={type === 'salary'}
+          />
+        </View>
+      </View>
       {suggestions.length > 0 && (
         <ChipGroup>
           {suggestions.map((name) => (
