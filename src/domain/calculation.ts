@@ -104,6 +104,8 @@ export type CalculationType = Estimate['type'];
 /**
  * The employer's figure for each compared line, without its sign, keyed by line id: gratuity,
  * leaveEncashment, unpaidSalary, noticePay, addition:<index>, deduction:<index> or total.
+ * noticePay and total have the estimate's direction. oppositeNoticePay and oppositeTotal hold an
+ * amount that goes the other way.
  */
 export type EmployerAmounts = Record<string, number>;
 

@@ -19,6 +19,12 @@ function listCells({ rows }) {
 }
 
 describe('gratuity', () => {
+  test('service with unpaid days is labelled as counted service', () => {
+    const { rows } = buildSummary(createGratuityEstimate({ unpaidLeaveDays: 10 }));
+
+    expect(rows[0].label).toBe('Counted service');
+  });
+
   test('each band shows its working with the user’s numbers', () => {
     expect(listCells(buildSummary(createGratuityEstimate()))).toEqual([
       ['Service', '2,557 days ÷ 365 = 7.0055', '7 years'],
@@ -153,9 +159,9 @@ describe('settlement', () => {
 
   test('only the articles that apply are cited', () => {
     expect(buildSummary(createSettlementEstimate()).citations).toEqual([
-      'Gratuity: Federal Decree-Law 33 of 2021, Article 51',
-      'Unused leave: Cabinet Resolution 1 of 2022, Article 19',
-      'Payment date: Federal Decree-Law 33 of 2021, Article 53',
+      'Gratuity: Federal Decree-Law 33 of 2021, Article\u00A051',
+      'Unused leave: Cabinet Resolution 1 of 2022, Article\u00A019',
+      'Payment date: Federal Decree-Law 33 of 2021, Article\u00A053',
     ]);
   });
 });

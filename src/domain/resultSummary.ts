@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Calculation, Estimate } from './calculation';
 import { formatAmount, formatNumber } from './formatNumber';
-import type { Language } from './language';
+import { getCurrencyPosition, type Language } from './language';
 import { formatResultFigure, getDayUnit, getResultValue, type ResultFigure } from './resultFigure';
 import { buildEmployerComparison, type EmployerComparison } from './summary/employerComparison';
 import { buildGratuitySummary } from './summary/gratuitySummary';
@@ -34,7 +34,7 @@ function buildFigure(estimate: Estimate, { t, language }: Localization): Summary
     caption: t(`results.captions.${estimate.type}`),
     value: isLeave ? formatNumber(value) : formatAmount(value),
     unit: isLeave ? getDayUnit(value, t) : t('units.currency'),
-    unitPosition: isLeave || language === 'ar' ? 'after' : 'before',
+    unitPosition: isLeave ? 'after' : getCurrencyPosition(language),
   };
 }
 

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { RULES_VERSION } from '../constants/labourLaw';
-import type { Estimate } from '../domain/calculation';
+import type { Calculation, Estimate } from '../domain/calculation';
+import { carryEmployerAmounts } from '../domain/employerAmounts';
 import { getRememberedChanges, type RememberedInputs } from '../domain/rememberedInputs';
 import { useFeedback } from './useFeedback';
 import { useStores } from './useStores';
@@ -13,6 +14,8 @@ interface ResultRequest {
   inputsToRemember: RememberedInputs;
   /** The start date that the form opened with, when it came from another calculation. */
   reopenedStartDate?: string;
+  /** An earlier result whose employer's amounts the new one takes over. */
+  comparedCalculation?: Calculation;
 }
 
 /** Opens the Result screen with an unsaved calculation, and remembers the form's inputs. */
@@ -21,7 +24,7 @@ export function useShowResult(): (request: ResultRequest) => void {
   const { services, rememberedInputs } = useStores();
   const { showWriteError } = useFeedback();
 
-  return ({ estimate, label, inputsToRemember, reopenedStartDate }) => {
+  return ({ estimate, label, inputsToRemember, reopenedStartDate, comparedCalculation }) => {
     navigation.navigate('Result', {
       calculation: {
         ...estimate,
@@ -29,6 +32,7 @@ export function useShowResult(): (request: ResultRequest) => void {
         label,
         createdAt: services.clock.getCurrentTime().toISOString(),
         rulesVersion: RULES_VERSION,
+        employerAmounts: comparedCalculation && carryEmployerAmounts(comparedCalculation, estimate),
       },
       isReadOnly: false,
     });

@@ -16,6 +16,10 @@ export type PremiumFeature = 'calculations' | 'reminders' | 'pdf' | 'scan' | 'no
 /** Without params a form starts from the remembered inputs. */
 type FormParams<Inputs> = { inputs: Inputs; label?: string } | undefined;
 
+/** `comparedCalculation` holds the employer's amounts that the form's next result takes over. */
+type ComparableFormParams<Inputs> =
+  { inputs?: Inputs; label?: string; comparedCalculation?: Calculation } | undefined;
+
 export type HomeTabParamList = {
   Calculate: undefined;
   Reminders: undefined;
@@ -28,10 +32,10 @@ export type RootStackParamList = {
   OnboardingDisclaimer: undefined;
   OnboardingTracking: undefined;
   Home: NavigatorScreenParams<HomeTabParamList> | undefined;
-  GratuityForm: FormParams<GratuityInputs>;
+  GratuityForm: ComparableFormParams<GratuityInputs>;
   NetSalaryForm: FormParams<NetInputs>;
   LeaveForm: FormParams<LeaveInputs>;
-  SettlementForm: FormParams<GratuityInputs | SettlementInputs>;
+  SettlementForm: ComparableFormParams<GratuityInputs | SettlementInputs>;
   /** `isReadOnly` is true when the calculation was opened from the Saved list. */
   Result: { calculation: Calculation; isReadOnly: boolean };
   ReminderEditor: {

@@ -147,3 +147,45 @@ describe('closing the editor', () => {
     expect(screen.queryByText('Discard these amounts?')).not.toBeOnTheScreen();
   });
 });
+
+test('a notice deduction without unserved days reads as a deduction', async () => {
+  await renderSavedResult(createSettlementEstimate());
+
+  await compareAmounts({ 'Notice pay you owe': '12000' });
+
+  expect(screen.getByText('Deducts AED 12,000.00 more than the estimate')).toBeOnTheScreen();
+});
+
+describe('the employer’s amounts are kept', () => {
+  test('after going back and fixing an input', async () => {
+    await renderApp();
+    await calculateGratuity();
+    await compareAmounts({ Gratuity: '40000' });
+    await press('Back');
+    await fillFields({ 'End date': '29/12/2026' });
+
+    await press('Calculate');
+
+    expect(screen.getByText('AED 9,500.00 less than the estimate')).toBeOnTheScreen();
+  });
+
+  test('after Calculate again', async () => {
+    await renderSavedResult(createSettlementEstimate());
+    await compareAmounts({ 'Unused leave': '2000' });
+    await press('Calculate again');
+
+    await press('Calculate');
+
+    expect(screen.getByText('AED 1,000.00 less than the estimate')).toBeOnTheScreen();
+  });
+
+  test('from a gratuity to its settlement', async () => {
+    await renderSavedResult(createGratuityEstimate());
+    await compareAmounts({ Gratuity: '40000' });
+    await press(/^Check your final settlement/);
+
+    await press('Calculate');
+
+    expect(screen.getByText('AED 9,549.32 less than the estimate')).toBeOnTheScreen();
+  });
+});

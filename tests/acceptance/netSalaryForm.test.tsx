@@ -11,6 +11,7 @@ import {
   reopenSavedEstimate,
 } from '../formActions';
 import { fillFields, press, renderApp, restartApp } from '../renderApp';
+import { renderSavedResult, SAVED_LABEL } from '../resultActions';
 
 const DIFFERING_BASES = { basicSalary: 15_000, housing: 6_000, other: 4_000, pensionOn: true };
 const BASE_QUESTION = 'Which salary is your pension based on?';
@@ -118,7 +119,7 @@ describe('the pension base question', () => {
     await fillFields({ 'Transport allowance': '1000' });
 
     expect(getCalculateButton()).toBeDisabled();
-    expect(screen.getByText('Choose the salary your pension is based on.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose a pension salary')).toBeOnTheScreen();
   });
 
   test.each([
@@ -171,7 +172,7 @@ describe('deductions', () => {
     await fillFields({ 'Deduction 1': 'Loan' });
 
     expect(getCalculateButton()).toBeDisabled();
-    expect(screen.getByText('Enter the deduction’s amount.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter the deduction’s amount')).toBeOnTheScreen();
   });
 
   test('removing an invalid row keeps the row after it', async () => {
@@ -186,6 +187,18 @@ describe('deductions', () => {
     expect(getMainFigure()).toBe('9,700.00');
   });
 
+  test('adding a row replaces the previous amount input and keeps its text', async () => {
+    await openNetSalaryForm({ basicSalary: 10_000 });
+    await press('Add a deduction');
+    await fillFields({ 'Amount of deduction 1': '300' });
+    const previousInput = screen.getByLabelText('Amount of deduction 1');
+
+    await press('Add a deduction');
+
+    expect(previousInput).not.toBeOnTheScreen();
+    expect(screen.getByLabelText('Amount of deduction 1')).toHaveDisplayValue('300');
+  });
+
   test('a message replaces the add button at 50 rows', async () => {
     const deductions = Array.from({ length: 49 }, () => ({ name: '', amount: 1 }));
     await reopenSavedEstimate(createNetEstimate({ deductions }));
@@ -198,10 +211,11 @@ describe('deductions', () => {
 });
 
 test('Calculate again keeps the label', async () => {
-  await reopenSavedEstimate(createNetEstimate());
+  await renderSavedResult(createNetEstimate());
+  await press('Calculate again');
   await calculate();
 
   await press('Save');
 
-  expect(screen.getByLabelText('Label')).toHaveDisplayValue('My label');
+  expect(screen.getByLabelText('Label')).toHaveDisplayValue(SAVED_LABEL);
 });

@@ -116,18 +116,25 @@ describe('the label sheet', () => {
     expect(listStoredLabels(services)).toEqual([SAVED_LABEL]);
   });
 
-  test('saves the typed label after a purchase at the free limit', async () => {
-    const services = await openLabelSheet(createNetEstimate(), 'free');
-    await submitLabel('New offer');
+  test('does not open before the Paywall at the free limit', async () => {
+    await openLabelSheet(createNetEstimate(), 'free');
 
+    expect(screen.getByText('Mustahaq Premium')).toBeOnTheScreen();
+    expect(screen.queryByText('Name this calculation')).not.toBeOnTheScreen();
+  });
+
+  test('opens after a purchase at the free limit', async () => {
+    const services = await openLabelSheet(createNetEstimate(), 'free');
     await buyLifetimePlan();
+
+    await submitLabel('New offer');
 
     expect(listStoredLabels(services)).toEqual([SAVED_LABEL, 'New offer']);
   });
 
-  test('keeps the typed label when the Paywall is closed', async () => {
-    await openLabelSheet(createNetEstimate(), 'free');
-    await submitLabel('New offer');
+  test('keeps the typed label when it is closed', async () => {
+    await openLabelSheet(createNetEstimate());
+    await fillFields({ Label: 'New offer' });
     await press('Close');
 
     await press('Save');

@@ -43,7 +43,7 @@ test('unserved notice assumes no payer, and says why Calculate is disabled', asy
 
   await fillFields({ [NOTICE_DAYS]: '10' });
 
-  expect(screen.getByText('Choose who cut the notice short.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose who cut the notice')).toBeOnTheScreen();
   expect(getCalculateButton()).toBeDisabled();
 });
 
@@ -66,7 +66,7 @@ test('clearing the notice days withdraws the question', async () => {
 
   await fillFields({ [NOTICE_DAYS]: '' });
 
-  expect(screen.queryByText('Choose who cut the notice short.')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Choose who cut the notice')).not.toBeOnTheScreen();
   expect(getCalculateButton()).toBeEnabled();
 });
 

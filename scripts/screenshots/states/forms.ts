@@ -48,6 +48,10 @@ export const FORM_STATES: ScreenState[] = [
   }),
   createFormState('net', 'empty', 'free'),
   createFormState('net', 'pension-question', 'premium', turnPensionOn),
+  createFormState('net', 'missing-answer', 'premium', async (app) => {
+    await turnPensionOn(app);
+    await app.press(app.t('forms.pension.baseMissing'));
+  }),
   createFormState('net', 'invalid', 'premium', (app) =>
     addLineItem(app, 'deductions', LONGEST_NAMES[app.language].repeat(2), '$500'),
   ),

@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatCompactAmount } from '../../domain/formatNumber';
+import { getCurrencyPosition } from '../../domain/language';
 import { parseAmount } from '../../domain/parseAmount';
 import { useLanguage } from '../../hooks/useLanguage';
 import { NumberField } from './NumberField';
@@ -23,7 +24,7 @@ export function AmountField<Values extends FieldValues>({
       placeholder="0"
       {...fieldProps}
       unit={t('units.currency')}
-      unitPosition={language === 'ar' ? 'after' : 'before'}
+      unitPosition={getCurrencyPosition(language)}
       parse={(text) => parseAmount(text, maxAmount)}
       format={formatCompactAmount}
     />

@@ -30,9 +30,18 @@ export function ChoiceField<Values extends FieldValues>({
   choices,
 }: ChoiceFieldProps<Values>): ReactElement {
   const { tw } = useTheme();
-  const { field } = useController({ control, name });
+  const {
+    field: { ref, value: selectedValue, onChange },
+    fieldState: { error },
+    formState: { submitCount },
+  } = useController({ control, name });
   return (
-    <FieldFrame label={label} hint={hint}>
+    <FieldFrame
+      ref={ref}
+      label={label}
+      hint={hint}
+      errorMessage={submitCount > 0 ? error?.message : undefined}
+    >
       <View role="radiogroup" aria-label={label} style={tw`gap-2`}>
         {choices.map(({ value, title, description, amount }) => (
           <RadioCard
@@ -40,8 +49,8 @@ export function ChoiceField<Values extends FieldValues>({
             title={title}
             description={description}
             value={amount}
-            isSelected={value === field.value}
-            onPress={() => field.onChange(value)}
+            isSelected={value === selectedValue}
+            onPress={() => onChange(value)}
           />
         ))}
       </View>

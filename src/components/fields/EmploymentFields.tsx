@@ -42,7 +42,12 @@ export function EmploymentFields({
         describeDate={() => t('forms.lastDay')}
       />
       <EndDateShortcuts />
-      <DayCountField control={control} name="unpaidLeaveDays" label={t('forms.unpaidLeaveDays')} />
+      <DayCountField
+        control={control}
+        name="unpaidLeaveDays"
+        label={t('forms.unpaidLeaveDays')}
+        hint={t('forms.unpaidLeaveDaysHint')}
+      />
     </>
   );
 }

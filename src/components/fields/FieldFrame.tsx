@@ -1,10 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { Text } from '../Text';
+import { ScrollToFieldContext } from './ScrollToFieldContext';
 
 interface FieldFrameProps {
   label: string;
@@ -12,6 +20,8 @@ interface FieldFrameProps {
   hint?: string;
   /** Replaces the hint. */
   errorMessage?: string;
+  /** For a control that cannot take focus: pass `field.ref`, and `focus` scrolls to the frame. */
+  ref?: Ref<{ focus: () => void }>;
   children: ReactNode;
 }
 
@@ -21,14 +31,26 @@ export function FieldFrame({
   isOptional = false,
   hint,
   errorMessage,
+  ref,
   children,
 }: FieldFrameProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const scrollToField = useContext(ScrollToFieldContext);
+  const frameRef = useRef<View>(null);
+  useImperativeHandle(
+    ref,
+    () => ({
+      focus() {
+        if (frameRef.current) scrollToField?.(frameRef.current);
+      },
+    }),
+    [scrollToField],
+  );
   useAnnouncement(errorMessage);
   const message = errorMessage ?? hint;
   return (
-    <View style={tw`gap-1.5`}>
+    <View ref={frameRef} collapsable={false} style={tw`gap-1.5`}>
       <Text variant="label">
         {label}
         {isOptional && (

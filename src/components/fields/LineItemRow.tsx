@@ -47,6 +47,8 @@ export const LineItemRow = memo(function LineItemRow({
       </View>
       <View style={!isStacked && tw`min-w-38 flex-1`}>
         <AmountField
+          // iOS builds the number pad's toolbar once, so a new label needs a new input.
+          key={isLast ? 'done' : 'next'}
           control={control}
           name={`${listName}.${index}.amount`}
           label={t('forms.lineItems.amount')}

@@ -34,7 +34,11 @@ export function NumberField<Values extends FieldValues>({
 }: NumberFieldProps<Values>): ReactElement {
   const { tw } = useTheme();
   const unitText = (
-    <Text color="textMuted" style={unitPosition === 'before' ? tw`ps-3.5` : tw`pe-3.5`}>
+    <Text
+      variant="input"
+      color="textMuted"
+      style={unitPosition === 'before' ? tw`ps-3.5` : tw`pe-3.5`}
+    >
       {unit}
     </Text>
   );

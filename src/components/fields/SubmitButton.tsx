@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 
 import { Button } from '../Button';
+import { revealErrors } from './revealErrors';
 
 interface SubmitButtonProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;
@@ -10,7 +11,9 @@ interface SubmitButtonProps<Values extends FieldValues> {
   onSubmit: (values: Values) => void | Promise<void>;
 }
 
-/** Disabled until the form is valid, and while `onSubmit` runs. */
+const STYLES = StyleSheet.create({ touchTarget: { pointerEvents: 'box-only' } });
+
+/** Disabled while `onSubmit` runs, and until the form is valid. A touch then shows the errors. */
 export function SubmitButton<Values extends FieldValues>({
   form,
   label,
@@ -23,10 +26,20 @@ export function SubmitButton<Values extends FieldValues>({
     void form.handleSubmit(onSubmit)();
   }
 
-  // A touch on the disabled button blurs the focused field, which then shows its error.
+  // The wrapper takes the touches that the disabled button ignores.
   return (
-    <View onTouchEnd={Keyboard.dismiss}>
-      <Button label={label} isDisabled={!isValid} isBusy={isSubmitting} onPress={submitForm} />
-    </View>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={isValid ? undefined : () => revealErrors(form)}
+      style={isValid ? undefined : STYLES.touchTarget}
+    >
+      <Button
+        label={label}
+        isDisabled={!isValid}
+        isBusy={isValid && isSubmitting}
+        onPress={submitForm}
+      />
+    </Pressable>
   );
 }

@@ -6,7 +6,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type KeyboardTypeOptions } from 'react-native';
+import { TextInput, useWindowDimensions, View, type KeyboardTypeOptions } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { FONT_FAMILIES, TYPOGRAPHY, type FontWeight } from '../../constants/theme';
@@ -26,7 +26,6 @@ export interface FieldProps<Values extends FieldValues> {
   isOptional?: boolean;
   /** The return key closes the keyboard instead of moving to the next field. */
   isLast?: boolean;
-  autoFocus?: boolean;
 }
 
 interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values> {
@@ -40,6 +39,10 @@ interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values> 
   formatOnBlur?: (text: string) => string;
 }
 
+const MIN_INPUT_HEIGHT = 50;
+/** Room above and below the line, so that Arabic ascenders and descenders are not clipped. */
+const LINE_CLEARANCE = 16;
+
 export function TextField<Values extends FieldValues>({
   control,
   name,
@@ -49,7 +52,6 @@ export function TextField<Values extends FieldValues>({
   placeholder,
   isOptional,
   isLast = false,
-  autoFocus,
   keyboardType = 'default',
   weight = 'regular',
   leading,
@@ -61,19 +63,26 @@ export function TextField<Values extends FieldValues>({
   const { t } = useTranslation();
   const { tw, colors, colorScheme } = useTheme();
   const direction = useDirection();
+  const { fontScale } = useWindowDimensions();
   const [isEditing, setIsEditing] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error, isTouched },
+    formState: { submitCount },
   } = useController({ control, name });
   const text: string = value;
 
-  const isErrorVisible = isEditing ? isComplete(text) : isTouched || text !== '';
+  const isErrorVisible = isEditing ? isComplete(text) : isTouched || submitCount > 0 || text !== '';
   const errorMessage = isErrorVisible ? error?.message : undefined;
   const boxState = isFocused ? 'focused' : 'resting';
   const isNumeric = keyboardType !== 'default';
   const returnKey = isLast ? 'done' : 'next';
+  const { fontSize, lineHeight, maxScale } = TYPOGRAPHY.input;
+  const minHeight = Math.max(
+    MIN_INPUT_HEIGHT,
+    lineHeight * Math.min(fontScale, maxScale) + LINE_CLEARANCE,
+  );
 
   function changeText(editedText: string): void {
     setIsEditing(true);
@@ -92,44 +101,51 @@ export function TextField<Values extends FieldValues>({
     <FieldFrame label={label} isOptional={isOptional} hint={hint} errorMessage={errorMessage}>
       <InputBox state={errorMessage ? 'invalid' : boxState}>
         {leading}
-        <TextInput
-          ref={ref}
-          aria-label={accessibilityLabel}
-          accessibilityHint={errorMessage ?? hint}
-          value={text}
-          onChangeText={changeText}
-          onFocus={() => setIsFocused(true)}
-          onBlur={finishEditing}
-          autoFocus={autoFocus}
-          autoComplete="off"
-          autoCorrect={false}
-          placeholder={placeholder}
-          placeholderTextColor={colors.textMuted}
-          cursorColor={colors.primary}
-          keyboardAppearance={colorScheme}
-          keyboardType={keyboardType}
-          returnKeyType={returnKey}
-          // The iOS number pads have no return key. This label adds a toolbar that stands in for it.
-          inputAccessoryViewButtonLabel={t(`common.${returnKey}`)}
-          submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
-          onSubmitEditing={isLast ? undefined : () => KeyboardController.setFocusTo('next')}
-          maxFontSizeMultiplier={TYPOGRAPHY.body.maxScale}
-          style={[
-            tw.style(
-              'min-h-12.5 min-w-0 flex-1 py-2',
-              leading ? 'ps-2' : 'ps-3.5',
-              trailing ? 'pe-1' : 'pe-3.5',
-            ),
-            {
-              color: colors.text,
-              fontFamily: FONT_FAMILIES[text === '' ? 'regular' : weight],
-              fontSize: TYPOGRAPHY.body.fontSize,
-              // Unlike Text, a TextInput's left and right are physical.
-              textAlign: direction === 'rtl' ? 'right' : 'left',
-              writingDirection: isNumeric && text !== '' ? 'ltr' : direction,
-            },
-          ]}
-        />
+        {/* The padding is here, because a numeric input has its own start and end. */}
+        <View
+          style={tw.style(
+            'min-w-0 flex-1',
+            leading ? 'ps-2' : 'ps-3.5',
+            trailing ? 'pe-1' : 'pe-3.5',
+          )}
+        >
+          <TextInput
+            ref={ref}
+            aria-label={accessibilityLabel}
+            accessibilityHint={errorMessage ?? hint}
+            value={text}
+            onChangeText={changeText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={finishEditing}
+            autoComplete="off"
+            autoCorrect={false}
+            placeholder={placeholder}
+            placeholderTextColor={colors.textMuted}
+            cursorColor={colors.primary}
+            keyboardAppearance={colorScheme}
+            keyboardType={keyboardType}
+            returnKeyType={returnKey}
+            // The iOS number pads have no return key. This label adds a toolbar that stands in for it.
+            inputAccessoryViewButtonLabel={t(`common.${returnKey}`)}
+            submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
+            onSubmitEditing={isLast ? undefined : () => KeyboardController.setFocusTo('next')}
+            maxFontSizeMultiplier={maxScale}
+            style={[
+              tw`p-0`,
+              {
+                color: colors.text,
+                fontFamily: FONT_FAMILIES[text === '' ? 'regular' : weight],
+                fontSize,
+                minHeight,
+                // Unlike Text, a TextInput's left and right are physical.
+                textAlign: direction === 'rtl' ? 'right' : 'left',
+                // Android ignores writingDirection, and would show "12500." as ".12500" in Arabic.
+                direction: isNumeric ? 'ltr' : direction,
+                writingDirection: isNumeric && text !== '' ? 'ltr' : direction,
+              },
+            ]}
+          />
+        </View>
         {trailing}
       </InputBox>
     </FieldFrame>

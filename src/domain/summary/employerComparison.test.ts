@@ -4,9 +4,12 @@ import { buildEmployerComparison } from './employerComparison';
 
 const localization = { t: createTranslator('en').t, language: 'en' };
 
-function compareAmounts(employerAmounts) {
+function compareAmounts(employerAmounts, inputChanges = {}) {
   const deductions = [{ name: 'Loan', amount: 1_000 }];
-  const calculation = createCalculation(createSettlementEstimate({ deductions }), '');
+  const calculation = createCalculation(
+    createSettlementEstimate({ deductions, ...inputChanges }),
+    '',
+  );
   return buildEmployerComparison({ ...calculation, employerAmounts }, localization);
 }
 
@@ -33,7 +36,7 @@ test('a method outside the 2021 law is named as such', () => {
   expect(compareAmounts({ gratuity: 44_134.52 }).findings).toEqual([
     {
       tone: 'warning',
-      title: 'The gratuity matches a method that the 2021 law does not provide for',
+      title: 'Your employer’s method may not follow the 2021 law',
       message:
         'This matches 21 days for every year. The law gives 30 days for each year after the fifth.',
     },
@@ -51,4 +54,56 @@ test('a gratuity that no method reproduces says what to ask HR', () => {
   expect(compareAmounts({ gratuity: 40_000 }).findings).toMatchObject([
     { message: expect.stringMatching(/^Ask HR for their calculation/) },
   ]);
+});
+
+test.each([
+  [40_000, 'warning'],
+  [60_000, 'primary'],
+])('an unexplained gratuity of %d has the %s tone', (gratuity, tone) => {
+  expect(compareAmounts({ gratuity }).findings).toMatchObject([{ tone }]);
+});
+
+describe('an amount in the opposite direction', () => {
+  test('is a deduction when no notice pay is estimated', () => {
+    expect(compareAmounts({ oppositeNoticePay: 12_000 }).rows).toMatchObject([
+      {
+        label: 'Notice pay you owe',
+        estimate: '0.00',
+        difference: 'Deducts AED 12,000.00 more than the estimate',
+        tone: 'warning',
+      },
+    ]);
+  });
+
+  test('adds to the shortfall when the estimate is due to the employee', () => {
+    expect(compareAmounts({ oppositeTotal: 2_000 }).rows).toMatchObject([
+      {
+        label: 'Total',
+        employer: '−2,000.00',
+        difference: 'AED 59,549.32 less than the estimate',
+        tone: 'warning',
+      },
+    ]);
+  });
+
+  test('is a payment when the estimate is owed by the employee', () => {
+    const { rows } = compareAmounts(
+      { oppositeNoticePay: 1_000 },
+      { unservedNoticeDays: 10, noticePayer: 'employee' },
+    );
+
+    expect(rows).toMatchObject([
+      {
+        label: 'Notice pay to you',
+        estimate: '−4,000.00',
+        difference: 'AED 5,000.00 more than the estimate',
+      },
+    ]);
+  });
+
+  test('of 0 leaves the line’s own amount as it is', () => {
+    expect(compareAmounts({ total: 57_549.32, oppositeTotal: 0 }).rows).toMatchObject([
+      { label: 'Total', difference: 'Matches the estimate' },
+    ]);
+  });
 });

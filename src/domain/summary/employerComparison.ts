@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import type { CalculationOf, GratuityInputs } from '../calculation';
+import type { CalculationOf, EmployerAmounts, GratuityInputs } from '../calculation';
 import { sumDecimals } from '../decimal';
 import { findDifferenceCauses, isCommonConvention, isWithinTolerance } from '../differenceCauses';
-import { formatAmount, formatMoney } from '../formatNumber';
-import { createGratuityLine, listSettlementLines, type ResultLine } from './resultLines';
+import { formatMoney } from '../formatNumber';
+import { listComparedLines, type ComparedLine } from './comparedLines';
+import type { ResultLine } from './resultLines';
+import { formatRowAmount } from './summaryParts';
 import type { Localization, SummaryNotice } from './summaryTypes';
 
 export interface ComparisonRow {
@@ -47,8 +49,41 @@ function describeDifference(
   };
 }
 
+function buildRow(
+  line: ResultLine,
+  employerAmount: number,
+  localization: Localization,
+): ComparisonRow {
+  return {
+    id: line.id,
+    label: line.label,
+    estimate: formatRowAmount(line.amount, localization),
+    employer: formatRowAmount(employerAmount, localization),
+    ...describeDifference(line, employerAmount, localization),
+  };
+}
+
+/** A line and its opposite make one row, which compares their net amount. */
+function compareLine(
+  { line, oppositeLine }: ComparedLine,
+  employerAmounts: EmployerAmounts,
+  localization: Localization,
+): ComparisonRow | null {
+  const amount = employerAmounts[line.id];
+  const oppositeAmount = oppositeLine && employerAmounts[oppositeLine.id];
+  if (amount === undefined && oppositeAmount === undefined) return null;
+
+  const netAmount = sumDecimals([amount ?? 0, -(oppositeAmount ?? 0)]);
+  // A row labelled "you owe" never shows a negative amount, which would be a double negative.
+  if (oppositeLine && netAmount < 0 && (line.isDeduction || line.amount === 0)) {
+    return buildRow({ ...oppositeLine, amount: -line.amount }, -netAmount, localization);
+  }
+  return buildRow(line, netAmount, localization);
+}
+
 function explainGratuityDifference(
   inputs: GratuityInputs,
+  estimatedAmount: number,
   employerAmount: number,
   t: TFunction,
 ): SummaryNotice[] {
@@ -56,7 +91,7 @@ function explainGratuityDifference(
   if (causes.length === 0) {
     return [
       {
-        tone: 'primary',
+        tone: employerAmount < estimatedAmount ? 'warning' : 'primary',
         title: t('results.comparison.noMatchTitle'),
         message: t('results.comparison.noMatchMessage'),
       },
@@ -86,24 +121,17 @@ export function buildEmployerComparison(
   const { t } = localization;
   const { type, inputs, result, employerAmounts = {} } = calculation;
   const gratuity = type === 'gratuity' ? result : result.gratuity;
-  const lines =
-    type === 'gratuity' ? [createGratuityLine(result, t)] : listSettlementLines(inputs, result, t);
-
-  const rows = lines.flatMap((line) => {
-    const employerAmount = employerAmounts[line.id];
-    if (employerAmount === undefined) return [];
-    return {
-      id: line.id,
-      label: line.label,
-      estimate: formatAmount(line.amount),
-      employer: formatAmount(employerAmount),
-      ...describeDifference(line, employerAmount, localization),
-    };
-  });
+  const comparedLines = listComparedLines(calculation, t);
+  const lines = comparedLines.flatMap(({ line, oppositeLine }) =>
+    oppositeLine ? [line, oppositeLine] : [line],
+  );
+  const rows = comparedLines.flatMap(
+    (comparedLine) => compareLine(comparedLine, employerAmounts, localization) ?? [],
+  );
 
   const employerGratuity = employerAmounts.gratuity ?? gratuity.total;
   const findings = isWithinTolerance(gratuity.total, employerGratuity)
     ? []
-    : explainGratuityDifference(inputs, employerGratuity, t);
+    : explainGratuityDifference(inputs, gratuity.total, employerGratuity, t);
   return { lines, rows, findings };
 }

@@ -28,7 +28,7 @@ function buildServiceRow(
   const years = formatNumber(serviceYears, SERVICE_YEAR_DECIMAL_COUNT);
   return {
     kind: 'detail',
-    label: t('results.gratuity.service'),
+    label: t(unpaidLeaveDays > 0 ? 'results.gratuity.countedService' : 'results.gratuity.service'),
     value: formatDuration(startDate, addDays(endDate, -unpaidLeaveDays), t),
     working: formatFormula(
       `${formatDayOperand(serviceDays, localization)} ÷ ${daysPerYear} = ${years}`,

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { GratuityResult, LineItem, SettlementInputs, SettlementResult } from '../calculation';
+import { isOwedByEmployee } from '../employerAmounts';
 
 /** An amount of a result that can also appear on an employer's settlement sheet. */
 export interface ResultLine {
@@ -46,8 +47,8 @@ export function listSettlementLines(
   result: SettlementResult,
   t: TFunction,
 ): ResultLine[] {
-  const isNoticeOwed = inputs.noticePayer === 'employee';
-  const isTotalOwed = result.total < 0;
+  const isNoticeOwed = isOwedByEmployee('noticePay', { inputs, result });
+  const isTotalOwed = isOwedByEmployee('total', { inputs, result });
   return [
     createGratuityLine(result.gratuity, t),
     ...(['leaveEncashment', 'unpaidSalary'] as const).map((id) => ({

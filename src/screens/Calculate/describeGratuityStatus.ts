@@ -10,7 +10,7 @@ import {
 } from '../../domain/formatNumber';
 import { MIN_SERVICE_DAYS } from '../../domain/gratuity';
 import type { GratuityStatus } from '../../domain/gratuityStatus';
-import type { Language } from '../../domain/language';
+import { getCurrencyPosition, type Language } from '../../domain/language';
 
 interface FigureDescription {
   value: string;
@@ -66,7 +66,7 @@ function describeTotal(
   return {
     value: formatAmount(total),
     unit: t('units.currency'),
-    unitPosition: language === 'ar' ? 'after' : 'before',
+    unitPosition: getCurrencyPosition(language),
     accessibilityLabel: formatMoney(total, language),
   };
 }

@@ -28,7 +28,7 @@ export function GratuityFormScreen({
   const showResult = useShowResult();
   const form = useValidatedForm(
     createEmploymentSchema(t),
-    params
+    params?.inputs
       ? toEmploymentValues(params.inputs, params.label)
       : toRememberedEmploymentValues(defaults.remembered, defaults.today),
   );
@@ -39,13 +39,14 @@ export function GratuityFormScreen({
       estimate: { type: 'gratuity', inputs, result: calculateGratuity(inputs) },
       label: normalizeName(values.label),
       inputsToRemember: toRememberedEmployment(inputs, defaults.today, params?.inputs),
-      reopenedStartDate: params?.inputs.startDate,
+      reopenedStartDate: params?.inputs?.startDate,
+      comparedCalculation: params?.comparedCalculation,
     });
   }
 
   return (
     <CalculatorForm type="gratuity" form={form} onCalculate={showGratuity}>
-      <EmploymentFields defaults={params ? null : defaults} />
+      <EmploymentFields defaults={params?.inputs ? null : defaults} />
       <LabelField />
       <CoverageFootnote />
     </CalculatorForm>

@@ -102,7 +102,7 @@ export function toNetSalaryFormValues(
 ): NetSalaryFormValues {
   const { housing, transport, other, pensionOn = false, pensionScheme } = inputs ?? remembered;
   const schemeRate = pensionScheme && PENSION_SCHEME_RULES[pensionScheme].rate;
-  // Where both bases gave the same amount, the stored base is a filler, not an answer.
+  // Where both bases gave the same amount, the stored base is a default, not an answer.
   const wasBaseAsked = inputs && comparePensionBases(inputs).isDifferent;
   return {
     basic: inputs ? formatCompactAmount(inputs.basic) : toAmountText(remembered.basicSalary),

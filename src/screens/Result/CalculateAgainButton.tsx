@@ -20,13 +20,21 @@ export function CalculateAgainButton({
     const { type, inputs, label } = calculation;
     switch (type) {
       case 'gratuity':
-        return navigation.navigate('GratuityForm', { inputs, label });
+        return navigation.navigate('GratuityForm', {
+          inputs,
+          label,
+          comparedCalculation: calculation,
+        });
       case 'net':
         return navigation.navigate('NetSalaryForm', { inputs, label });
       case 'leave':
         return navigation.navigate('LeaveForm', { inputs, label });
       case 'settlement':
-        return navigation.navigate('SettlementForm', { inputs, label });
+        return navigation.navigate('SettlementForm', {
+          inputs,
+          label,
+          comparedCalculation: calculation,
+        });
     }
   }
 

@@ -1,4 +1,3 @@
-import Scale from 'lucide-react-native/icons/scale';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Card } from '../../components/Card';
 import { Footnote } from '../../components/Footnote';
 import { Section } from '../../components/Section';
 import type { ResultSummary } from '../../domain/resultSummary';
+import { CitationList } from './CitationList';
 import { LabelledValue } from './LabelledValue';
 
 /** The inputs, the law and the coverage on which a result rests. */
@@ -25,9 +25,7 @@ export function ResultBasis({ summary }: { summary: ResultSummary }): ReactEleme
           ))}
         </Card>
       </Section>
-      {citations.length > 0 && (
-        <Footnote icon={Scale} title={t('results.law.title')} message={citations.join('\n')} />
-      )}
+      {citations.length > 0 && <CitationList citations={citations} />}
       <Footnote icon={Users} title={t('coverage.title')} message={coverage} />
     </>
   );

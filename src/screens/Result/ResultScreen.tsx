@@ -68,7 +68,13 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>): 
           {...CALCULATION_APPEARANCES.settlement}
           title={t('results.settlementLinkTitle')}
           subtitle={t('results.settlementLinkSubtitle')}
-          onPress={() => navigation.navigate('SettlementForm', { inputs, label })}
+          onPress={() =>
+            navigation.navigate('SettlementForm', {
+              inputs,
+              label,
+              comparedCalculation: calculation,
+            })
+          }
         />
       )}
       {summary.gratuityRows && (

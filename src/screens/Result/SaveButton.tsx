@@ -8,10 +8,11 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { SubmitButton } from '../../components/fields/SubmitButton';
 import { TextField } from '../../components/fields/TextField';
 import { Sheet } from '../../components/Sheet';
+import { FREE_CALCULATION_LIMIT } from '../../constants/limits';
 import type { Calculation } from '../../domain/calculation';
 import { getCalculationLabel } from '../../domain/calculationLabel';
 import { createNameSchema, normalizeName } from '../../domain/fieldSchemas';
-import { useCalculations } from '../../hooks/storeSelectors';
+import { useCalculations, useEntitlement } from '../../hooks/storeSelectors';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useOpenPaywall } from '../../hooks/useOpenPaywall';
 import { useServices } from '../../hooks/useServices';
@@ -28,8 +29,12 @@ export function SaveButton({ calculation, isSaved, style }: SaveButtonProps): Re
   const { showSuccess, showWriteError } = useFeedback();
   const openPaywall = useOpenPaywall();
   const saveCalculation = useCalculations((state) => state.saveCalculation);
+  const isAtFreeLimit = useCalculations(
+    ({ calculations }) => calculations.length >= FREE_CALCULATION_LIMIT,
+  );
+  const checkPremium = useEntitlement((state) => state.checkPremium);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // The form outlives the sheet, so the typed label survives the Paywall and a closed sheet.
+  // The form outlives the sheet, so the typed label survives a closed sheet.
   const form = useValidatedForm(object({ label: createNameSchema(t) }), {
     label: getCalculationLabel(calculation, t),
   });
@@ -57,8 +62,10 @@ export function SaveButton({ calculation, isSaved, style }: SaveButtonProps): Re
   }
 
   function requestSave(): void {
-    if (shouldAskForLabel) setIsSheetOpen(true);
-    else void saveWithLabel(calculation.label);
+    if (!shouldAskForLabel) void saveWithLabel(calculation.label);
+    else if (isAtFreeLimit && !checkPremium())
+      openPaywall('calculations', () => setIsSheetOpen(true));
+    else setIsSheetOpen(true);
   }
 
   return (
@@ -71,7 +78,11 @@ export function SaveButton({ calculation, isSaved, style }: SaveButtonProps): Re
         style={style}
       />
       {isSheetOpen && (
-        <Sheet title={t('results.labelSheetTitle')} onClose={() => setIsSheetOpen(false)}>
+        <Sheet
+          title={t('results.labelSheetTitle')}
+          onClose={() => setIsSheetOpen(false)}
+          footer={<SubmitButton form={form} label={t('common.save')} onSubmit={submitLabel} />}
+        >
           <TextField
             control={form.control}
             name="label"
@@ -79,7 +90,6 @@ export function SaveButton({ calculation, isSaved, style }: SaveButtonProps): Re
             hint={t('results.labelHint')}
             isLast
           />
-          <SubmitButton form={form} label={t('common.save')} onSubmit={submitLabel} />
         </Sheet>
       )}
     </>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Calculation, EmployerAmounts } from '../../domain/calculation';
 import { useCalculations } from '../../hooks/storeSelectors';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useReturnAmountsToForm } from './useReturnAmountsToForm';
 
 interface ResultCalculation {
   calculation: Calculation;
@@ -16,6 +17,7 @@ interface ResultCalculation {
 export function useResultCalculation(opened: Calculation): ResultCalculation {
   const { t } = useTranslation();
   const { showSuccess, showWriteError } = useFeedback();
+  const returnAmountsToForm = useReturnAmountsToForm();
   const saveCalculation = useCalculations((state) => state.saveCalculation);
   const stored = useCalculations(({ calculations }) =>
     calculations.find(({ id }) => id === opened.id),
@@ -26,7 +28,7 @@ export function useResultCalculation(opened: Calculation): ResultCalculation {
     [stored, opened, unsavedAmounts],
   );
 
-  async function updateEmployerAmounts(employerAmounts: EmployerAmounts): Promise<boolean> {
+  async function storeEmployerAmounts(employerAmounts: EmployerAmounts): Promise<boolean> {
     if (!stored) {
       setUnsavedAmounts(employerAmounts);
       return true;
@@ -36,6 +38,12 @@ export function useResultCalculation(opened: Calculation): ResultCalculation {
     // Replacing a stored record never reaches the free limit.
     else if (outcome !== 'limitReached') showWriteError(outcome);
     return outcome === 'saved';
+  }
+
+  async function updateEmployerAmounts(employerAmounts: EmployerAmounts): Promise<boolean> {
+    const isApplied = await storeEmployerAmounts(employerAmounts);
+    if (isApplied) returnAmountsToForm({ ...calculation, employerAmounts });
+    return isApplied;
   }
 
   return { calculation, isSaved: stored !== undefined, updateEmployerAmounts };

@@ -47,7 +47,8 @@ export function SettlementFormScreen({
         ...toRememberedEmployment(inputs, defaults.today, params?.inputs),
         ...splitAllowanceTotal(defaults.remembered, inputs.monthlyAllowanceTotal),
       },
-      reopenedStartDate: params?.inputs.startDate,
+      reopenedStartDate: params?.inputs?.startDate,
+      comparedCalculation: params?.comparedCalculation,
     });
   }
 
@@ -55,7 +56,7 @@ export function SettlementFormScreen({
     <CalculatorForm type="settlement" form={form} onCalculate={showSettlement}>
       <FieldGroup title={t('forms.settlement.jobTitle')} isFirst>
         <EmploymentFields
-          defaults={params ? null : defaults}
+          defaults={params?.inputs ? null : defaults}
           allowanceField={
             <AmountField
               control={control}

@@ -88,7 +88,7 @@ export function toSettlementFormValues(
     unusedLeaveDays: toDayCountText(inputs?.unusedLeaveDays),
     unpaidSalaryDays: toDayCountText(inputs?.unpaidSalaryDays),
     unservedNoticeDays: toDayCountText(inputs?.unservedNoticeDays),
-    // Without unserved days the stored payer is a filler, not an answer.
+    // Without unserved days the stored payer is a default, not an answer.
     noticePayer: inputs?.unservedNoticeDays ? (inputs.noticePayer ?? null) : null,
     additions: toLineItemValues(inputs?.additions),
     deductions: toLineItemValues(inputs?.deductions),

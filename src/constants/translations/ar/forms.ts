@@ -14,9 +14,10 @@ export const forms: TranslationOf<typeof english> = {
   in30Days: 'بعد 30 يوماً',
   in90Days: 'بعد 90 يوماً',
   unpaidLeaveDays: 'أيام الإجازة بدون أجر',
+  unpaidLeaveDaysHint: 'أيام غبت فيها بدون أجر، ولا تُحتسب ضمن مدة الخدمة.',
   unpaidLeaveTooLong: 'لا يمكن أن تزيد الإجازة بدون أجر على عدد الأيام بين التاريخين ({{max}}).',
   label: 'اسم النتيجة',
-  labelPlaceholder: 'مثلاً: الوظيفة الحالية',
+  labelPlaceholder: 'عملي الحالي',
   asOfDate: 'الرصيد حتى تاريخ',
   dateBeforeStart: 'لا يمكن أن يسبق هذا التاريخ تاريخ بدء العمل.',
   lineItems: {
@@ -28,7 +29,7 @@ export const forms: TranslationOf<typeof english> = {
       placeholder: 'عمولة، تذكرة…',
       add: 'إضافة مستحق',
       remove: 'حذف المستحق {{number}}',
-      amountMissing: 'أدخل المبلغ المستحق.',
+      amountMissing: 'أدخل المبلغ المستحق',
     },
     deductions: {
       name: 'الاستقطاع {{number}}',
@@ -36,7 +37,7 @@ export const forms: TranslationOf<typeof english> = {
       placeholder: 'قرض، سلفة…',
       add: 'إضافة استقطاع',
       remove: 'حذف الاستقطاع {{number}}',
-      amountMissing: 'أدخل مبلغ الاستقطاع.',
+      amountMissing: 'أدخل مبلغ الاستقطاع',
     },
   },
   net: {
@@ -54,8 +55,8 @@ export const forms: TranslationOf<typeof english> = {
     rate: 'نسبة الاشتراك',
     rateHint: 'حصتك أنت، دون حصة صاحب العمل.',
     baseQuestion: 'على أي راتب يُحسب اشتراكك؟',
-    baseHint: 'يختلف المبلغ بين الخيارين، وتبيّن قسيمة راتبك أيهما ينطبق عليك.',
-    baseMissing: 'اختر راتب حساب الاشتراك.',
+    baseHint: 'كل مبلغ هو اشتراكك الشهري. اختر المبلغ الوارد في قسيمة راتبك.',
+    baseMissing: 'اختر راتب الاشتراك',
     basicAndHousing: 'الأساسي وبدل السكن',
     basicAndHousingDescription: 'دون بقية البدلات',
     contractSalary: 'كامل راتب العقد',
@@ -63,7 +64,7 @@ export const forms: TranslationOf<typeof english> = {
   },
   leave: {
     periodQuestion: 'عن أي فترة تحسب إجازتك؟',
-    periodMissing: 'اختر الفترة التي تحسب عنها.',
+    periodMissing: 'اختر فترة الإجازة',
     periods: {
       calendarYear: 'السنة الميلادية الحالية',
       anniversaryYear: 'سنة الخدمة الحالية',
@@ -72,7 +73,7 @@ export const forms: TranslationOf<typeof english> = {
     },
     periodStart: 'من {{date}}',
     yearStartDate: 'أول يوم في سنة إجازتك',
-    yearStartDateMissing: 'أدخل أول يوم في سنة إجازتك.',
+    yearStartDateMissing: 'أدخل بداية سنة الإجازة',
     yearStartDateOutOfRange: 'أدخل تاريخاً ضمن الاثني عشر شهراً السابقة لتاريخ الرصيد.',
     taken: 'الأيام المستخدمة',
     takenSince: 'الأيام المستخدمة منذ {{date}}',
@@ -96,7 +97,7 @@ export const forms: TranslationOf<typeof english> = {
     unservedNoticeDays: 'أيام الإنذار التي لم تُستكمل',
     unservedNoticeDaysHint: 'اتركه فارغاً إذا استُكملت مدة الإنذار.',
     noticePayerQuestion: 'من اختصر مدة الإنذار؟',
-    noticePayerMissing: 'اختر من اختصر مدة الإنذار.',
+    noticePayerMissing: 'اختر من اختصر الإنذار',
     noticePayers: {
       employer: { title: 'صاحب العمل', description: 'يدفع لك بدل الإنذار عن هذه الأيام' },
       employee: { title: 'أنا', description: 'تدفع لصاحب العمل بدل الإنذار عن هذه الأيام' },

@@ -31,6 +31,7 @@ export const results: TranslationOf<typeof english> = {
   settlementLinkSubtitle: 'أضف رصيد الإجازة والراتب وبدل الإنذار',
   gratuity: {
     service: 'مدة الخدمة',
+    countedService: 'مدة الخدمة المحتسبة',
     leapDays_zero: 'لا تشمل أياماً كبيسة',
     leapDays_one: 'تشمل يوماً كبيساً واحداً',
     leapDays_two: 'تشمل يومين كبيسين',
@@ -85,6 +86,7 @@ export const results: TranslationOf<typeof english> = {
     leaveEncashment: 'بدل نقدي عن الإجازة',
     unpaidSalary: 'راتب غير مدفوع',
     noticePay: 'بدل الإنذار',
+    noticePayDue: 'بدل الإنذار المستحق لك',
     noticePayOwed: 'بدل الإنذار المستحق عليك',
     total: 'الإجمالي',
     totalOwed: 'الإجمالي المستحق عليك',
@@ -105,7 +107,7 @@ export const results: TranslationOf<typeof english> = {
   law: {
     title: 'السند القانوني',
     citation: '{{topic}}: {{law}}',
-    articleCitation: '{{topic}}: المادة {{article}} من {{law}}',
+    articleCitation: '{{topic}}: المادة\u00A0{{article}} من {{law}}',
     annualLeave: 'الإجازة السنوية',
     unpaidLeave: 'الإجازة بدون أجر',
     finalPayment: 'موعد السداد',
@@ -128,7 +130,7 @@ export const results: TranslationOf<typeof english> = {
     edit: 'تعديل المبالغ',
     updated: 'تم حفظ المقارنة',
     discardTitle: 'تجاهل هذه المبالغ؟',
-    discardMessage: 'تعذّر اعتمادها، وستفقد تعديلاتك إذا أغلقت الآن.',
+    discardMessage: 'هذه المبالغ غير محفوظة، وستفقدها إذا أغلقت الآن.',
     discard: 'تجاهل',
     keepEditing: 'متابعة التعديل',
     estimate: 'التقدير',
@@ -141,8 +143,8 @@ export const results: TranslationOf<typeof english> = {
       deductsLess: 'يستقطع أقل من التقدير بمقدار {{amount}}',
       deductsMore: 'يستقطع أكثر من التقدير بمقدار {{amount}}',
     },
-    commonTitle: 'المكافأة تطابق طريقة حساب شائعة',
-    unsupportedTitle: 'المكافأة تطابق طريقة لا ينص عليها قانون 2021',
+    commonTitle: 'قد يتّبع صاحب العمل طريقة حساب شائعة',
+    unsupportedTitle: 'قد لا تتفق طريقة صاحب العمل مع قانون 2021',
     causes: {
       annualDivisor:
         'يطابق المبلغ حساب الأجر اليومي بضرب الراتب الأساسي في 12 وقسمته على 365، بدلاً من قسمته على 30.',
@@ -156,7 +158,7 @@ export const results: TranslationOf<typeof english> = {
       probationExcluded:
         'يطابق المبلغ استبعاد فترة تجربة من 3 أو 6 أشهر، والقانون يحتسبها ضمن الخدمة.',
     },
-    noMatchTitle: 'لم نجد طريقة حساب تفسّر فرق المكافأة',
+    noMatchTitle: 'لم نجد تفسيراً لهذا الفرق',
     noMatchMessage:
       'اطلب من الموارد البشرية حسابهم مكتوباً: الراتب الأساسي، وتاريخي بدء العمل وانتهائه، وأيام الإجازة بدون أجر، والأجر اليومي الذي اعتمدوه.',
   },

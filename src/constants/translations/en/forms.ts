@@ -11,9 +11,10 @@ export const forms = {
   in30Days: 'In 30 days',
   in90Days: 'In 90 days',
   unpaidLeaveDays: 'Unpaid leave days',
+  unpaidLeaveDaysHint: 'Days off without pay. They don’t count as service.',
   unpaidLeaveTooLong: 'Unpaid leave cannot be more than the days between the two dates ({{max}}).',
   label: 'Label',
-  labelPlaceholder: 'For example, current job',
+  labelPlaceholder: 'Current job',
   asOfDate: 'Balance as of',
   dateBeforeStart: 'This date cannot be before the start date.',
   lineItems: {
@@ -25,7 +26,7 @@ export const forms = {
       placeholder: 'Bonus, ticket…',
       add: 'Add a payment',
       remove: 'Remove addition {{number}}',
-      amountMissing: 'Enter the addition’s amount.',
+      amountMissing: 'Enter the addition’s amount',
     },
     deductions: {
       name: 'Deduction {{number}}',
@@ -33,7 +34,7 @@ export const forms = {
       placeholder: 'Loan, advance…',
       add: 'Add a deduction',
       remove: 'Remove deduction {{number}}',
-      amountMissing: 'Enter the deduction’s amount.',
+      amountMissing: 'Enter the deduction’s amount',
     },
   },
   net: {
@@ -51,8 +52,8 @@ export const forms = {
     rate: 'Pension rate',
     rateHint: 'Your share, not your employer’s.',
     baseQuestion: 'Which salary is your pension based on?',
-    baseHint: 'The two give different amounts. Your payslip shows which one applies.',
-    baseMissing: 'Choose the salary your pension is based on.',
+    baseHint: 'Each amount is your monthly contribution. Pick the one on your payslip.',
+    baseMissing: 'Choose a pension salary',
     basicAndHousing: 'Basic and housing',
     basicAndHousingDescription: 'No other allowances',
     contractSalary: 'Whole contract salary',
@@ -60,7 +61,7 @@ export const forms = {
   },
   leave: {
     periodQuestion: 'Which days are you counting?',
-    periodMissing: 'Choose which days you are counting.',
+    periodMissing: 'Choose a leave period',
     periods: {
       calendarYear: 'This calendar year',
       anniversaryYear: 'Since my work anniversary',
@@ -69,7 +70,7 @@ export const forms = {
     },
     periodStart: 'From {{date}}',
     yearStartDate: 'First day of your leave year',
-    yearStartDateMissing: 'Enter the first day of your leave year.',
+    yearStartDateMissing: 'Enter the leave year’s first day',
     yearStartDateOutOfRange: 'Enter a date in the 12 months up to the balance date.',
     taken: 'Days taken',
     takenSince: 'Days taken since {{date}}',
@@ -93,7 +94,7 @@ export const forms = {
     unservedNoticeDays: 'Notice days not served',
     unservedNoticeDaysHint: 'Leave this empty if the whole notice period is served.',
     noticePayerQuestion: 'Who cut the notice short?',
-    noticePayerMissing: 'Choose who cut the notice short.',
+    noticePayerMissing: 'Choose who cut the notice',
     noticePayers: {
       employer: { title: 'My employer', description: 'They pay you for these days' },
       employee: { title: 'I did', description: 'You pay your employer for these days' },

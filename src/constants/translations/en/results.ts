@@ -24,6 +24,7 @@ export const results = {
   settlementLinkSubtitle: 'Add unused leave, salary and notice',
   gratuity: {
     service: 'Service',
+    countedService: 'Counted service',
     leapDays_one: 'Includes {{count}} leap day',
     leapDays_other: 'Includes {{count}} leap days',
     unpaidLeave: 'Unpaid leave is not counted: {{subtraction}}',
@@ -74,6 +75,7 @@ export const results = {
     leaveEncashment: 'Unused leave',
     unpaidSalary: 'Unpaid salary',
     noticePay: 'Notice pay',
+    noticePayDue: 'Notice pay to you',
     noticePayOwed: 'Notice pay you owe',
     total: 'Total',
     totalOwed: 'Total you owe',
@@ -94,7 +96,7 @@ export const results = {
   law: {
     title: 'The law',
     citation: '{{topic}}: {{law}}',
-    articleCitation: '{{topic}}: {{law}}, Article {{article}}',
+    articleCitation: '{{topic}}: {{law}}, Article\u00A0{{article}}',
     annualLeave: 'Annual leave',
     unpaidLeave: 'Unpaid leave',
     finalPayment: 'Payment date',
@@ -117,7 +119,7 @@ export const results = {
     edit: 'Change the amounts',
     updated: 'Comparison saved',
     discardTitle: 'Discard these amounts?',
-    discardMessage: 'They could not be applied, so closing now loses your changes.',
+    discardMessage: 'These amounts are not saved. If you close now, you lose them.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
     estimate: 'Estimate',
@@ -130,8 +132,8 @@ export const results = {
       deductsLess: 'Deducts {{amount}} less than the estimate',
       deductsMore: 'Deducts {{amount}} more than the estimate',
     },
-    commonTitle: 'The gratuity matches a convention in common use',
-    unsupportedTitle: 'The gratuity matches a method that the 2021 law does not provide for',
+    commonTitle: 'Your employer may use a convention in common use',
+    unsupportedTitle: 'Your employer’s method may not follow the 2021 law',
     causes: {
       annualDivisor:
         'This matches a daily wage of basic salary × 12 ÷ 365, instead of basic salary ÷ 30.',
@@ -145,7 +147,7 @@ export const results = {
       probationExcluded:
         'This matches leaving out 3 or 6 months of probation. The law counts probation as service.',
     },
-    noMatchTitle: 'No method we know explains the gratuity difference',
+    noMatchTitle: 'We can’t explain this difference',
     noMatchMessage:
       'Ask HR for their calculation in writing: the basic salary, the start and end dates, the unpaid leave days and the daily wage that they used.',
   },

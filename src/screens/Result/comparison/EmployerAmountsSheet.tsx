@@ -60,20 +60,37 @@ export function EmployerAmountsSheet({
   if (isConfirmingDiscard) {
     const resumeEditing = (): void => setIsConfirmingDiscard(false);
     return (
-      <Sheet title={t('results.comparison.discardTitle')} onClose={resumeEditing}>
+      <Sheet
+        title={t('results.comparison.discardTitle')}
+        onClose={resumeEditing}
+        footer={
+          <>
+            <Button
+              label={t('results.comparison.discard')}
+              variant="destructive"
+              onPress={onClose}
+            />
+            <Button
+              label={t('results.comparison.keepEditing')}
+              variant="plain"
+              onPress={resumeEditing}
+            />
+          </>
+        }
+      >
         <Text color="textMuted">{t('results.comparison.discardMessage')}</Text>
-        <Button label={t('results.comparison.discard')} variant="destructive" onPress={onClose} />
-        <Button
-          label={t('results.comparison.keepEditing')}
-          variant="plain"
-          onPress={resumeEditing}
-        />
       </Sheet>
     );
   }
 
   return (
-    <Sheet title={t('results.comparison.open')} onClose={requestClose}>
+    <Sheet
+      title={t('results.comparison.open')}
+      onClose={requestClose}
+      footer={
+        <SubmitButton form={form} label={t('results.comparison.submit')} onSubmit={submitAmounts} />
+      }
+    >
       <Text variant="label" weight="regular" color="textMuted">
         {t(`results.comparison.${lines.length > 1 ? 'instructions' : 'gratuityInstructions'}`)}
       </Text>
@@ -89,7 +106,6 @@ export function EmployerAmountsSheet({
           isLast={index === lines.length - 1}
         />
       ))}
-      <SubmitButton form={form} label={t('results.comparison.submit')} onSubmit={submitAmounts} />
     </Sheet>
   );
 }

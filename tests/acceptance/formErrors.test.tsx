@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+import { ScrollView, TextInput, View } from 'react-native';
+
+import { getCalculateButton, openForm, renderWithRememberedInputs } from '../formActions';
+import { fillFields, press, renderApp } from '../renderApp';
+
+const DIFFERING_BASES = { basicSalary: 15_000, housing: 6_000, other: 4_000, pensionOn: true };
+const QUESTION_TOP = 900;
+
+beforeEach(() => {
+  jest.mocked(TextInput.prototype.focus).mockClear();
+  jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+  jest
+    .mocked(View.prototype.measureLayout)
+    .mockImplementation((_, onSuccess) => onSuccess(0, QUESTION_TOP));
+});
+
+describe('a touch on the disabled Calculate button', () => {
+  test('shows the errors of untouched fields', async () => {
+    await renderApp();
+    await openForm('gratuity');
+
+    await press('Calculate');
+
+    expect(screen.getAllByRole('alert')).toHaveLength(2);
+    expect(getCalculateButton()).toBeDisabled();
+  });
+
+  test('focuses the first invalid field', async () => {
+    await renderApp();
+    await openForm('gratuity');
+    await fillFields({ 'Basic monthly salary': '9000', 'Unpaid leave days': 'x' });
+
+    await press('Calculate');
+
+    const [focusedInput] = jest.mocked(TextInput.prototype.focus).mock.contexts;
+    expect(focusedInput.props['aria-label']).toBe('Start date');
+  });
+});
+
+test.each(['Calculate', 'Choose a pension salary'])(
+  'a touch on "%s" scrolls to the unanswered question',
+  async (name) => {
+    await renderWithRememberedInputs(DIFFERING_BASES);
+    await openForm('net');
+
+    await press(name);
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose a pension salary');
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(
+      expect.objectContaining({ y: QUESTION_TOP - 20 }),
+    );
+  },
+);
