@@ -2,7 +2,7 @@ import { ReadexPro_400Regular } from '@expo-google-fonts/readex-pro/400Regular';
 import { ReadexPro_500Medium } from '@expo-google-fonts/readex-pro/500Medium';
 import { ReadexPro_600SemiBold } from '@expo-google-fonts/readex-pro/600SemiBold';
 import { useFonts } from 'expo-font';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -39,11 +39,13 @@ function AppContent(): ReactElement | null {
   // If the fonts fail to load, the app continues in the system font.
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isLoading = status === 'loading' || !(areFontsLoaded || fontError);
+  // Deferred, so that planning notifications does not delay the first screen.
+  const isSynchronizing = useDeferredValue(status === 'ready' && !isLoading);
 
   useEffect(() => void loadStores(stores), [stores]);
   useEffect(
-    () => (status === 'ready' ? startSynchronization(stores) : undefined),
-    [status, stores],
+    () => (isSynchronizing ? startSynchronization(stores) : undefined),
+    [isSynchronizing, stores],
   );
   useEffect(() => {
     if (!isLoading) stores.services.device.hideSplashScreen();

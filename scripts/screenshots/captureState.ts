@@ -29,7 +29,7 @@ function measureScrollOverflow(page: Page): Promise<number> {
 
 /**
  * Captures `state` in each language and theme, plus a contact sheet of the four. A light image
- * shows one screenful. A dark image is as tall as the scrolling content. Rejects with
+ * shows one viewport. A dark image is as tall as the scrolling content. Rejects with
  * the faults that auditPage and the page's console report.
  */
 export async function captureState(

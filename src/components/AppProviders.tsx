@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -8,10 +7,10 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 
 import { getDirection } from '../domain/language';
-import { LanguageContext } from '../hooks/useLanguage';
 import { StoresContext } from '../hooks/useStores';
 import { createTheme, ThemeContext } from '../hooks/useTheme';
 import type { Stores } from '../stores/createStores';
+import { LanguageProvider } from './LanguageProvider';
 
 interface AppProvidersProps {
   stores: Stores;
@@ -24,20 +23,18 @@ export function AppProviders({ stores, children }: AppProvidersProps): ReactElem
   const language = useStore(stores.settings, (state) => state.settings.language);
   return (
     <StoresContext value={stores}>
-      <I18nextProvider i18n={stores.translator}>
-        <LanguageContext value={language}>
-          <ThemeContext value={theme}>
-            <GestureHandlerRootView
-              style={[theme.tw`flex-1 bg-background`, { direction: getDirection(language) }]}
-            >
-              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <KeyboardProvider>{children}</KeyboardProvider>
-              </SafeAreaProvider>
-              <StatusBar style="auto" />
-            </GestureHandlerRootView>
-          </ThemeContext>
-        </LanguageContext>
-      </I18nextProvider>
+      <LanguageProvider language={language}>
+        <ThemeContext value={theme}>
+          <GestureHandlerRootView
+            style={[theme.tw`flex-1 bg-background`, { direction: getDirection(language) }]}
+          >
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <KeyboardProvider>{children}</KeyboardProvider>
+            </SafeAreaProvider>
+            <StatusBar style="auto" />
+          </GestureHandlerRootView>
+        </ThemeContext>
+      </LanguageProvider>
     </StoresContext>
   );
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ICON_STROKE_WIDTH, type ColorName } from '../constants/theme';
@@ -16,7 +16,7 @@ interface IconProps {
 
 const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 22,
   color = 'text',
@@ -29,4 +29,4 @@ export function Icon({
       <Glyph size={size} color={colors[color]} strokeWidth={ICON_STROKE_WIDTH} />
     </View>
   );
-}
+});

@@ -14,6 +14,12 @@ import { useTheme } from '../hooks/useTheme';
 // On iOS and Android a Text's left and right follow the layout direction.
 const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
 
+/**
+ * How far Arabic descenders, such as the dots of ي, reach below the line box, in ems. A phone clips
+ * text to its view, so the view is padded by this much and a negative margin cancels the padding.
+ */
+const DESCENDER_OVERHANG = 0.25;
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   weight?: FontWeight;
@@ -32,6 +38,7 @@ export function Text({
   const { colors } = useTheme();
   const writingDirection = useDirection();
   const { fontSize, lineHeight, maxScale } = TYPOGRAPHY[variant];
+  const overhang = Math.ceil(DESCENDER_OVERHANG * fontSize * maxScale);
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
@@ -43,6 +50,8 @@ export function Text({
           color: colors[color],
           textAlign: TEXT_ALIGNMENTS[align],
           writingDirection,
+          paddingBottom: overhang,
+          marginBottom: -overhang,
         },
         style,
       ]}

@@ -7,6 +7,7 @@ import { SavedScreen } from '../screens/Saved/SavedScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import type { HomeTabParamList } from './routes';
 import { TabBar } from './TabBar';
+import { TabContent } from './TabContent';
 
 const Tabs = createBottomTabNavigator<HomeTabParamList>();
 
@@ -16,7 +17,13 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export function HomeTabs(): ReactElement {
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false, lazy: false }}
+      screenLayout={({ route, children }) => (
+        <TabContent routeKey={route.key}>{children}</TabContent>
+      )}
+    >
       <Tabs.Screen name="Calculate" component={CalculateScreen} />
       <Tabs.Screen name="Reminders" component={RemindersScreen} />
       <Tabs.Screen name="Saved" component={SavedScreen} />

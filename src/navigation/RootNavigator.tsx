@@ -63,7 +63,12 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="NetSalaryForm" component={NetSalaryFormScreen} />
             <Stack.Screen name="LeaveForm" component={LeaveFormScreen} />
             <Stack.Screen name="SettlementForm" component={SettlementFormScreen} />
-            <Stack.Screen name="Result" component={ResultScreen} />
+            {/* On iOS 26 a swipe anywhere goes back, which would compete with dragging the chart. */}
+            <Stack.Screen
+              name="Result"
+              component={ResultScreen}
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />

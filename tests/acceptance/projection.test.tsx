@@ -20,7 +20,7 @@ async function openSevenYearResult() {
 }
 
 function getChart() {
-  return screen.getByRole('slider', { name: 'Leaving date' });
+  return screen.getByRole('adjustable', { name: 'Leaving date' });
 }
 
 async function dragChartTo(x) {

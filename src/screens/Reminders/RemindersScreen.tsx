@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -18,9 +18,9 @@ import { RemindersNotices } from './RemindersNotices';
 import { useAddReminder } from './useAddReminder';
 import { usePersonFilter } from './usePersonFilter';
 
-/** One screenful on a tall phone. */
+/** One viewport on a tall phone. */
 const INITIAL_ROW_COUNT = 9;
-/** Screenfuls kept mounted, the visible one included. */
+/** Viewports kept mounted, the visible one included. */
 const WINDOW_SIZE = 5;
 
 export function RemindersScreen(): ReactElement {
@@ -28,7 +28,8 @@ export function RemindersScreen(): ReactElement {
   const { tw } = useTheme();
   const today = useToday();
   const addReminder = useAddReminder();
-  const reminders = useReminders((state) => state.reminders);
+  // Deferred, so that saving in the editor does not wait for this hidden list.
+  const reminders = useDeferredValue(useReminders((state) => state.reminders));
   const { people, selectedPerson, selectPerson, filteredReminders } = usePersonFilter(reminders);
   const sortedReminders = useMemo(
     () => sortRemindersByDueDate(filteredReminders, today),

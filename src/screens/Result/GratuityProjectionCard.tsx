@@ -34,6 +34,7 @@ export function GratuityProjectionCard({ inputs }: { inputs: GratuityInputs }): 
   const isStacked = useIsStacked();
   const { endDate } = inputs;
   const milestones = useMemo(() => getGratuityMilestones(inputs), [inputs]);
+  const currentAmount = useMemo(() => calculateGratuity(inputs).total, [inputs]);
   const [selectedDate, setSelectedDate] = useState(addMonths(endDate, INITIAL_EXTRA_MONTH_COUNT));
   const [lastDate, setLastDate] = useState(
     getLaterDate(addYears(endDate, YEARS_SHOWN_AHEAD), addYears(milestones.fiveYearDate, 1)),
@@ -46,7 +47,7 @@ export function GratuityProjectionCard({ inputs }: { inputs: GratuityInputs }): 
   }, []);
 
   const amount = calculateGratuity({ ...inputs, endDate: selectedDate }).total;
-  const difference = sumDecimals([amount, -calculateGratuity(inputs).total]);
+  const difference = sumDecimals([amount, -currentAmount]);
   const dateText = t('projection.leavingOn', { date: formatShortDate(selectedDate, language) });
   const amountText = formatMoney(amount, language);
   const differenceText =
@@ -58,17 +59,24 @@ export function GratuityProjectionCard({ inputs }: { inputs: GratuityInputs }): 
 
   return (
     <Card>
-      <Text role="heading" weight="medium">
-        {t('projection.title')}
-      </Text>
-      <View accessible style={tw`items-start gap-0.5`}>
+      <View
+        style={tw.style(
+          'gap-2',
+          isStacked ? 'items-start' : 'flex-row items-center justify-between',
+        )}
+      >
+        <Text role="heading" weight="medium" style={tw`shrink`}>
+          {t('projection.title')}
+        </Text>
+        <Badge label={differenceText} tone={difference > 0 ? 'primary' : 'neutral'} />
+      </View>
+      <View accessible>
         <Text variant="caption" color="textMuted">
           {dateText}
         </Text>
         <Text variant={isStacked ? 'label' : 'title'} weight="semibold">
           {amountText}
         </Text>
-        <Badge label={differenceText} tone={difference > 0 ? 'primary' : 'neutral'} />
       </View>
       <ProjectionChart
         inputs={inputs}

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItem } from 'react-native';
 
@@ -13,16 +13,17 @@ import { CalculationRow } from './CalculationRow';
 import { FreeCalculationCount } from './FreeCalculationCount';
 import { SavedEmptyState } from './SavedEmptyState';
 
-/** One screenful on a regular phone. The list renders further rows after it has appeared. */
+/** One viewport on a regular phone. The list renders further rows after it has appeared. */
 const ROW_BATCH_SIZE = 8;
-/** The screenfuls that stay mounted around the visible rows. The default is 21. */
+/** The viewports that stay mounted around the visible rows. The default is 21. */
 const WINDOW_SIZE = 5;
 
 export function SavedScreen(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const isPremium = useIsPremium();
-  const calculations = useCalculations((state) => state.calculations);
+  // Deferred, so that saving on the Result screen does not wait for this hidden list.
+  const calculations = useDeferredValue(useCalculations((state) => state.calculations));
   const unreadableCount = useCalculations((state) => state.unreadableCount);
   const [openRowId, setOpenRowId] = useState<string | null>(null);
   const [calculationToDelete, setCalculationToDelete] = useState<Calculation | null>(null);

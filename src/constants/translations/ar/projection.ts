@@ -8,6 +8,8 @@ export const projection: TranslationOf<typeof english> = {
   less: 'أقل بمقدار {{amount}}',
   unchanged: 'دون تغيير',
   chartLabel: 'تاريخ ترك العمل',
+  nextMonth: 'بعد شهر',
+  previousMonth: 'قبل شهر',
   extraMonths: { plus3: 'بعد 3 أشهر', plus6: 'بعد 6 أشهر', plus12: 'بعد سنة' },
   milestones: { oneYearDate: 'سنة', fiveYearDate: '5 سنوات', capDate: 'الحد الأقصى' },
   assumption:

@@ -6,6 +6,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatShortDate } from '../../../domain/formatDate';
 import type { GratuityMilestones } from '../../../domain/gratuityProjection';
+import { useDirection } from '../../../hooks/useDirection';
 import { useIsStacked } from '../../../hooks/useIsStacked';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useTheme } from '../../../hooks/useTheme';
@@ -25,11 +26,13 @@ export const MilestoneButtons = memo(function MilestoneButtons({
   const { tw } = useTheme();
   const language = useLanguage();
   const isStacked = useIsStacked();
+  // The milestones follow the chart, which runs left to right in both languages.
+  const rowClass = useDirection() === 'rtl' ? 'flex-row-reverse' : 'flex-row';
   return (
     <View
       style={tw.style(
         'gap-2 border-t border-border pt-2',
-        !isStacked && 'flex-row justify-between',
+        !isStacked && `justify-between ${rowClass}`,
       )}
     >
       {MILESTONE_NAMES.map((name) => (

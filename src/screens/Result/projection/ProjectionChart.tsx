@@ -21,7 +21,6 @@ interface ProjectionChartProps {
   onSelectDate: (date: string) => void;
 }
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const HANDLE_SIZE = 2 * CHART_INSET;
 /** Time runs left to right in both languages. */
 const LEFT_TO_RIGHT = { direction: 'ltr' } as const;
@@ -61,6 +60,14 @@ export function ProjectionChart({
     if (date > startDate && date <= lastDate) onSelectDate(date);
   }
 
+  const accessibilityActions = useMemo(
+    () => [
+      { name: 'increment', label: t('projection.nextMonth') },
+      { name: 'decrement', label: t('projection.previousMonth') },
+    ],
+    [t],
+  );
+
   const { x, y } = geometry.getPoint(selectedDate);
   const axisDates = [startDate, addDays(startDate, Math.round(dayCount / 2)), lastDate];
   return (
@@ -68,13 +75,14 @@ export function ProjectionChart({
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // role="slider" gives VoiceOver no adjustable trait.
+          accessibilityRole="adjustable"
           aria-label={t('projection.chartLabel')}
           aria-valuemin={0}
           aria-valuemax={dayCount}
           aria-valuenow={getDayDifference(startDate, selectedDate)}
           aria-valuetext={valueText}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          accessibilityActions={accessibilityActions}
           onAccessibilityAction={moveByMonth}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           style={{ height: CHART_HEIGHT }}
