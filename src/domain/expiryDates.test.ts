@@ -59,6 +59,21 @@ describe('printed date formats', () => {
 describe('labels and layout', () => {
   it.each([
     ['a damaged label', 'Explry Dale 15/10/2030', '2030-10-15'],
+    [
+      'a label in each language around the date',
+      'Expiry Date\n15/10/2030\nتاريخ الانتهاء',
+      '2030-10-15',
+    ],
+    [
+      'one date under two expiry labels',
+      'Expiry Date 15/10/2030\nValid Until 15/10/2030',
+      '2030-10-15',
+    ],
+    [
+      'an empty second expiry label and a term',
+      'Passport\nExpiry Date\nIssue Date 16/09/2025\nExpiry Date 15/09/2027',
+      '2027-09-15',
+    ],
     ['a value above its label', '15/10/2030\nExpiry Date', '2030-10-15'],
     [
       'a row of two-digit years',
@@ -72,7 +87,7 @@ describe('labels and layout', () => {
     ],
     [
       'an expired card with detached labels',
-      '09/06/1981\n04/05/2024\nDate of Birth\nExpiry Date',
+      '09/06/1981\n04/05/2024\nDate of Birth\nExpiry Date\nCard Number',
       '2024-05-04',
     ],
     ['an expired entry permit', 'Issue Date: 01-03-2026\nValid Until: 29-04-2026', '2026-04-29'],
@@ -116,6 +131,51 @@ describe('labels and layout', () => {
     ['a future date without a label', 'Name: Ilsabet Norrowin\n04/05/2028'],
     ['a receipt', 'TAX INVOICE\n08/01/2027 12:40\nOffer valid until 31/01/2027'],
   ])('preselects nothing for %s', (_, text) => {
+    expect(findExpiryDate(text)).toBeNull();
+  });
+});
+
+describe('a card whose expiry date is unreadable', () => {
+  const { text } = cases.find(({ id }) => id === 'no_expiry_other_dates_03');
+  const DAMAGED_LABELS = [
+    'Isuing Date',
+    'ssuing Date',
+    'Issing Date',
+    'Issuing Dte',
+    'Issuing',
+    'lssuing Dote',
+  ];
+
+  it.each([...DAMAGED_LABELS, 'Xq7 vvn', ''])(
+    'preselects nothing with the issue label %j',
+    (label) => {
+      expect(findExpiryDate(text.replace('Issuing Date', label))).toBeNull();
+    },
+  );
+
+  it('preselects nothing without the line of the issue label', () => {
+    expect(findExpiryDate(text.replace('Issuing Date /\n', ''))).toBeNull();
+  });
+
+  it.each(DAMAGED_LABELS)('reads %j as the issue label beside a card number', (label) => {
+    expect(findExpiryDate(`${text.replace('Issuing Date', label)}\nCard Number`)).toBeNull();
+  });
+});
+
+describe("a visa that also shows the passport's expiry", () => {
+  it.each([
+    [
+      'impossible',
+      'Passport No Z1 Expiry Date 04/12/2032\nIssue Date\n16/09/2025\nExpiry Date\n31/09/2027',
+    ],
+    ['missing', 'RESIDENCE\nPassport\nExpiry Date 04/12/2032\nIssue Date 16/09/2025\nExpiry Date'],
+    [
+      'missing under an Arabic label',
+      'Passport\nExpiry Date 04/12/2032\nIssue Date 16/09/2025\nتاريخ الانتهاء',
+    ],
+    ['clipped', 'Passport\nExpiry Date 04/12/2032\nExpiry Date 5/09/2027'],
+    ['past', 'Passport\nExpiry Date 04/12/2032\nExpiry Date 15/09/2026'],
+  ])('preselects nothing when its own expiry is %s', (_, text) => {
     expect(findExpiryDate(text)).toBeNull();
   });
 });

@@ -1,5 +1,6 @@
 import { MIN_DATE } from '../constants/limits';
-import { findDateLabels } from './expiry/dateLabels';
+import { findDateLabels, hasCardNumberLabel } from './expiry/dateLabels';
+import { countExpiryFields } from './expiry/expiryFields';
 import { labelDates } from './expiry/labelledDates';
 import { findZoneExpiryDates } from './expiry/machineReadableZone';
 import { findPrintedDates, type PrintedDate } from './expiry/printedDates';
@@ -32,8 +33,12 @@ export function findExpiryDates(text: string, today: string): ExpiryDates {
 
 function interpretPrintedDates(text: string, dates: PrintedDate[], today: string): string[] {
   const labels = findDateLabels(text);
-  const roles = new Set(labels.map(({ role }) => role));
-  return findPrintedExpiryDates(labelDates(text, dates, labels), roles, today).filter(
+  const labelSummary = {
+    roles: new Set(labels.map(({ role }) => role)),
+    expiryFieldCount: countExpiryFields(text, dates, labels),
+    hasCardNumber: hasCardNumberLabel(text),
+  };
+  return findPrintedExpiryDates(labelDates(text, dates, labels), labelSummary, today).filter(
     isSupportedDate,
   );
 }

@@ -18,6 +18,9 @@ const LABEL_SOURCES: Record<DateRole, string[]> = {
   issue: [
     'date ?(?:(?:&|and) place )?[o0]f ?[il1]ssu',
     '[il1]ssu[a-z1]{1,4} ?da',
+    // "Issuing Date" with a letter lost or misread, or without its second word.
+    String.raw`\b[il1]?(?:ss?u|ss)(?:[il1]?ng|e) ?d[a-z0]{1,3}\b`,
+    String.raw`\b[il1]ssu[il1]ng(?=[ /:]*(?:$|\d|\n(?!place|auth|country|office)))`,
     'issued(?! (?:by|at|in))',
     'valid from',
     'date de delivrance',
@@ -67,6 +70,11 @@ function findLabelsOfRole(text: string, role: DateRole): DateLabel[] {
     const label = { role, startIndex: match.index, endIndex: match.index + match[0].length };
     return namesOtherDocument(text, label) ? { ...label, role: 'unrelated' } : label;
   });
+}
+
+/** The back of an Emirates ID has this label. The front, which has an issue date, does not. */
+export function hasCardNumberLabel(text: string): boolean {
+  return /card ?n(?:um|[o0]\b)|رقم البطاق/i.test(text);
 }
 
 /** Finds the date labels of normalised text. A bilingual label is found once per language. */

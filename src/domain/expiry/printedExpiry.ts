@@ -5,10 +5,15 @@ import { MAX_VALIDITY_YEARS } from './scannedDate';
 
 type ReadableDate = LabelledDate & { date: string };
 
-interface Scan {
-  dates: ReadableDate[];
+interface LabelSummary {
   /** The roles of all labels in the text, whether or not a date was tied to them. */
   roles: ReadonlySet<DateRole>;
+  expiryFieldCount: number;
+  hasCardNumber: boolean;
+}
+
+interface Scan extends LabelSummary {
+  dates: ReadableDate[];
   today: string;
 }
 
@@ -74,12 +79,13 @@ function isLabelledExpiry(candidate: ReadableDate, scan: Scan): boolean {
 
 /** Finds the expiry by elimination, when every date is readable and has a label somewhere. */
 function findDetachedExpiryDates(scan: Scan, dateCount: number): ReadableDate[] {
-  const { dates, roles, today } = scan;
+  const { dates, roles, hasCardNumber, today } = scan;
   if (roles.has('unrelated') || dateCount > roles.size || dateCount > dates.length) {
     return [];
   }
   // The back of an old Emirates ID has no issue date that a past expiry could be mistaken for.
-  const acceptsPastDate = roles.has('birth') && !roles.has('issue');
+  // A missing issue label does not identify that side, because the recogniser can drop a line.
+  const acceptsPastDate = hasCardNumber && roles.has('birth') && !roles.has('issue');
   return dates.filter(
     (candidate) =>
       (candidate.date > today || (acceptsPastDate && couldHaveExpired(candidate.date, scan))) &&
@@ -93,17 +99,24 @@ function findDetachedExpiryDates(scan: Scan, dateCount: number): ReadableDate[] 
 /** Lists the printed dates that the evidence points to. Several mean that it is inconclusive. */
 export function findPrintedExpiryDates(
   labelledDates: LabelledDate[],
-  roles: ReadonlySet<DateRole>,
+  labelSummary: LabelSummary,
   today: string,
 ): string[] {
   const dates = labelledDates.filter((date): date is ReadableDate => date.date !== null);
-  const scan = { dates, roles, today };
+  const scan = { ...labelSummary, dates, today };
+  const { roles, expiryFieldCount } = labelSummary;
   // Beside an expiry label, a date with a caption of its own is an anniversary by coincidence.
   const byTerm = findTermEndDates(scan).filter(
     ({ expiryLabelDistance }) => !roles.has('expiry') || expiryLabelDistance < Infinity,
   );
   const byLabel = dates.filter((candidate) => isLabelledExpiry(candidate, scan));
   const byBoth = byLabel.filter((candidate) => byTerm.includes(candidate));
+
+  // The field without a usable date can be the visa's, and the readable one its holder's passport's.
+  const hasUnreadField = expiryFieldCount > 1 && byLabel.length < expiryFieldCount;
+  if (hasUnreadField && byTerm.length === 0) {
+    return [];
+  }
 
   const strongestEvidence =
     [byBoth, [...byTerm, ...byLabel]].find((candidates) => candidates.length > 0) ??
