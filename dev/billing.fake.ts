@@ -14,6 +14,8 @@ export interface FakeBilling extends Billing {
   plans: Plan[];
   /** What the store account owns. Assigning it sends no store event. */
   ownedPlanId: PlanId | null;
+  /** The plan that awaits payment. It blocks other purchases until emitOwnershipChange. */
+  pendingPlanId: PlanId | null;
   purchaseCount: number;
   managementOpenCount: number;
   /** Changes ownership and sends a store event: a refund, a lapse or a completed pending purchase. */
@@ -50,15 +52,17 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     delayInMilliseconds: 3_000,
     plans: SAMPLE_PLANS,
     ownedPlanId: null,
+    pendingPlanId: null,
     purchaseCount: 0,
     managementOpenCount: 0,
     getPlans: () => connectToStore().then(() => billing.plans),
     async purchase(planId) {
       billing.purchaseCount++;
       await connectToStore();
+      if (billing.mode === 'pending') billing.pendingPlanId ??= planId;
+      if (billing.pendingPlanId !== null) return { outcome: 'pending' };
       if (billing.mode === 'refuse') return { outcome: 'failed' };
-      if (billing.mode === 'pending' || billing.mode === 'cancelled')
-        return { outcome: billing.mode };
+      if (billing.mode === 'cancelled') return { outcome: 'cancelled' };
       billing.ownedPlanId = planId;
       return { outcome: 'purchased', ...getOwnedEntitlement() };
     },
@@ -70,6 +74,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     },
     emitOwnershipChange(planId) {
       billing.ownedPlanId = planId;
+      billing.pendingPlanId = null;
       changes.emit();
     },
   };

@@ -113,6 +113,18 @@ describe('a pending purchase', () => {
     expect(screen.queryByRole('button', { name: /^Buy/ })).not.toBeOnTheScreen();
   });
 
+  test('blocks another plan after the Paywall is reopened', async () => {
+    const { billing } = await buyInMode('pending');
+    billing.mode = 'normal';
+    await press('Done');
+    await press('See plans');
+
+    await buyLifetimePlan();
+
+    expect(screen.getByText(/Payment pending/)).toBeOnTheScreen();
+    expect(billing.ownedPlanId).toBeNull();
+  });
+
   test('closes the Paywall when it completes', async () => {
     const { billing } = await buyInMode('pending');
 

@@ -223,6 +223,13 @@ describe('purchase', () => {
     expect(await billing.purchase('lifetime')).toEqual(expected);
   });
 
+  test('a pending purchase of another plan is pending and starts no second purchase', async () => {
+    const { billing, store } = setUpBilling({ owned: [{ ...monthlyPurchase, state: 'pending' }] });
+
+    expect(await billing.purchase('lifetime')).toEqual({ outcome: 'pending' });
+    expect(store.purchaseProduct).not.toHaveBeenCalled();
+  });
+
   test('a subscriber gets the current plan instead of a second charge', async () => {
     const { billing, store } = setUpBilling({ owned: [monthlyPurchase] });
 

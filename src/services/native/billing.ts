@@ -45,8 +45,9 @@ function derivePurchaseResult(purchases: StorePurchase[]): PurchaseResult {
 
 async function purchasePlan(store: StoreBillingModule, planId: PlanId): Promise<PurchaseResult> {
   // A stale cache can show the Paywall to a paying user, and the store would charge for both plans.
-  const entitlement = deriveEntitlement(await queryOwnedPurchases(store));
-  if (entitlement.isPremium) return { outcome: 'purchased', ...entitlement };
+  // The same applies to a pending purchase once it is paid.
+  const existingResult = derivePurchaseResult(await queryOwnedPurchases(store));
+  if (existingResult.outcome !== 'failed') return existingResult;
 
   const result = await store.purchaseProduct(PRODUCTS[planId].id, PRODUCTS[planId].type);
   switch (result.status) {
