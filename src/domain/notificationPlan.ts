@@ -88,6 +88,19 @@ export function planNotifications(
   return plan.sort((first, second) => first.triggerDate.getTime() - second.triggerDate.getTime());
 }
 
+/** Lists today's notifications once their time has passed. The plan no longer includes them. */
+export function listElapsedNotifications(
+  reminders: readonly Reminder[],
+  now: Date,
+): ReminderNotification[] {
+  if (getFirstAlertDayIndex(now) === 0) return [];
+  const today = toCalendarDate(now);
+  const sources = createAlertSources(reminders, today);
+  return listCandidatesInRange(sources, { firstDayIndex: 0, lastDayIndex: 0 }).map((candidate) =>
+    createReminderNotification(candidate, today),
+  );
+}
+
 function listCandidates(reminders: readonly Reminder[], now: Date, maxCount: number): Candidates {
   const today = toCalendarDate(now);
   const firstDayIndex = getFirstAlertDayIndex(now);

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Language } from '../domain/language';
-import { planNotifications } from '../domain/notificationPlan';
+import { listElapsedNotifications, planNotifications } from '../domain/notificationPlan';
 import { buildNotificationText } from '../domain/notificationText';
 import type { Reminder } from '../domain/reminder';
 import type { Scheduler } from '../services/types';
@@ -22,19 +22,30 @@ export interface ReconcileResult {
 }
 
 /**
- * Makes the scheduler's pending notifications equal the plan. One failed call does not stop the
- * rest. Returns null when superseded, and rejects when the pending ids cannot be listed.
+ * Makes the scheduler's pending notifications equal the plan, plus today's undelivered alerts. One
+ * failed call does not stop the rest. Returns null when superseded, and rejects when the pending ids
+ * cannot be listed.
  */
 export async function reconcileNotifications(
   request: ReconcileRequest,
 ): Promise<ReconcileResult | null> {
   const { scheduler, reminders, now, t, language, isSuperseded } = request;
-  const plan = planNotifications(reminders, now, scheduler.limits);
-  const plannedIds = new Set(plan.map(({ id }) => id));
+  const pendingIds = await scheduler.listPendingIds();
+  // An inexact Android alarm can fire an hour late, and cancelling it would lose today's alert.
+  const undelivered = listElapsedNotifications(reminders, now).filter(({ id }) =>
+    pendingIds.includes(id),
+  );
+  const { limits } = scheduler;
+  const maxNotificationCount = Math.max(1, limits.maxNotificationCount - undelivered.length);
+  const plan = planNotifications(reminders, now, { ...limits, maxNotificationCount });
+  const currentIds = new Set([...undelivered, ...plan].map(({ id }) => id));
   const remindersById = new Map(reminders.map((reminder) => [reminder.id, reminder]));
-  const result: ReconcileResult = { idsByReminderId: new Map(), failureCount: 0 };
+  const result: ReconcileResult = {
+    idsByReminderId: new Map(undelivered.map(({ id, reminderId }) => [reminderId, [id]])),
+    failureCount: 0,
+  };
 
-  const staleIds = (await scheduler.listPendingIds()).filter((id) => !plannedIds.has(id));
+  const staleIds = pendingIds.filter((id) => !currentIds.has(id));
   for (const id of staleIds) {
     await scheduler.cancel(id).catch(() => result.failureCount++);
   }
