@@ -21,8 +21,8 @@ export async function launchStores(services) {
   return { ...stores, stopSynchronization };
 }
 
-/** Holds the next call of `service[methodName]`, and returns the function that releases it. */
-export function holdNextCall(service, methodName) {
+/** Defers the next result of `service[methodName]`, and returns the function that releases it. */
+export function deferNextCall(service, methodName) {
   const method = service[methodName];
   let release;
   const released = new Promise((resolve) => (release = resolve));

@@ -70,11 +70,6 @@ export const FINAL_PAYMENT = {
   reference: { law: 'decreeLaw33Of2021', article: 53 },
 } as const satisfies LegalFact;
 
-export const CLAIM_LIMITATION = {
-  years: 2,
-  reference: { law: 'decreeLaw33Of2021', article: 54 },
-} as const satisfies LegalFact;
-
 /** No longer law. It serves only to explain an employer's lower figure. */
 export const REPEALED_RESIGNATION_REDUCTION = {
   bands: [

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { assertProperty } from '../../tests/assertProperty';
 import { gratuityInputsArbitrary } from '../../tests/arbitraries';
 import { readFixture } from '../../tests/readFixture';
+import { MAX_DATE } from '../constants/limits';
 import { parseBackup, serializeBackup } from './backupFile';
 import { calculateGratuity } from './gratuity';
 
@@ -107,8 +108,9 @@ test('a backup with any value replaced is refused or can be backed up again', ()
 
 test('parsing a written backup returns its records, whatever their labels and figures', () => {
   const labelArbitrary = fc.string({ unit: 'binary', maxLength: 20 });
+  const inputsArbitrary = gratuityInputsArbitrary.filter(({ endDate }) => endDate <= MAX_DATE);
   assertProperty(
-    fc.property(gratuityInputsArbitrary, labelArbitrary, (inputs, label) => {
+    fc.property(inputsArbitrary, labelArbitrary, (inputs, label) => {
       const result = calculateGratuity(inputs);
       const calculations = [{ ...BACKUP.calculations[0], label, inputs, result }];
       const backup = { ...BACKUP, calculations };

@@ -27,7 +27,9 @@ test.each([
   ['2021-12-30', 4200],
   ['2022-12-30', 6300],
   ['2022-12-30', 12600],
+  ['2022-12-31', 6305.75],
   ['2023-12-30', 16800],
+  ['2024-12-31', 21032.88],
   ['2024-12-29', 21000],
 ])(
   'an end date of %s with %d matches the repealed resignation reduction',
@@ -50,6 +52,10 @@ test.each([
 
 test('two thirds does not match under three years of service', () => {
   expect(findDifferenceCauses({ ...inputs, endDate: '2021-12-30' }, 8400)).toEqual([]);
+});
+
+test('one third does not match a day after three calendar years', () => {
+  expect(findDifferenceCauses({ ...inputs, endDate: '2023-01-01' }, 6311.51)).toEqual([]);
 });
 
 test('whole calendar years match just before an anniversary', () => {

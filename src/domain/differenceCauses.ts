@@ -37,7 +37,7 @@ export const DIFFERENCE_CAUSES = [
 export type DifferenceCause = (typeof DIFFERENCE_CAUSES)[number];
 
 /** In AED. Employers often round to the dirham. */
-export const MATCH_TOLERANCE = 1;
+const MATCH_TOLERANCE = 1;
 
 const COMMON_CONVENTIONS: readonly DifferenceCause[] = [
   'annualDivisor',
@@ -54,11 +54,25 @@ function calculateWithoutDays(inputs: GratuityInputs, dayCount: number): number 
   return calculateGratuity({ ...inputs, unpaidLeaveDays: inputs.unpaidLeaveDays + dayCount }).total;
 }
 
+/** On an anniversary, leap days put serviceYears just above the whole number of calendar years. */
+function listServiceYearCounts(inputs: GratuityInputs): number[] {
+  const { startDate, endDate, unpaidLeaveDays } = inputs;
+  const { serviceYears } = calculateGratuity(inputs);
+  const { years, months, days } = getCalendarDuration(
+    startDate,
+    addDays(endDate, -unpaidLeaveDays),
+  );
+  return months === 0 && days === 0 ? [serviceYears, years] : [serviceYears];
+}
+
 /** Exactly three years lies in both bands, so it gives two amounts. */
 function calculateResignationAmounts(inputs: GratuityInputs): number[] {
-  const { serviceYears, total } = calculateGratuity(inputs);
+  const { total } = calculateGratuity(inputs);
+  const yearCounts = listServiceYearCounts(inputs);
   return REPEALED_RESIGNATION_REDUCTION.bands
-    .filter(({ minYears, maxYears }) => serviceYears >= minYears && serviceYears <= maxYears)
+    .filter(({ minYears, maxYears }) =>
+      yearCounts.some((yearCount) => yearCount >= minYears && yearCount <= maxYears),
+    )
     .map(({ numerator, denominator }) =>
       roundToHundredths(Big(total).times(numerator).div(denominator)),
     );

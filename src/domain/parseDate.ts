@@ -28,7 +28,9 @@ const YEAR_FIRST_PATTERN = /^(\d{4}) m?(\d\d?) (\d\d?)o?$/;
 const COMPACT_PATTERN = /^\d{8}$/;
 // As ddmmyyyy, these would have a year below 1300, so no eight digits are valid both ways.
 const COMPACT_YEAR_FIRST_PATTERN = /^(?:19|20)\d\d(?:0[1-9]|1[0-2])/;
-const INCOMPLETE_PATTERN = /^(?:\d{1,7}|m?\d{1,4}o?(?: m?\d{1,4}o?)?)$/;
+// The iOS number pad has no "/", so retyping part of a formatted date leaves one separator.
+const ONE_SEPARATOR_PATTERN = /^(?:\d\d \d{6}|\d{4} \d{4})$/;
+const INCOMPLETE_PATTERN = /^(?:\d{1,7}|\d\d \d{5}|m?\d{1,4}o?(?: m?\d{1,4}o?)?)$/;
 
 function expandYear(yearDigits: string): number {
   const year = Number(yearDigits);
@@ -54,10 +56,14 @@ function createNumericDate(yearDigits: string, monthDigits: string, dayDigits: s
   return isMonthFirst ? createFailure('monthFirst') : result;
 }
 
+function readDayFirstDigits(digits: string): DateResult {
+  return createNumericDate(digits.slice(4), digits.slice(2, 4), digits.slice(0, 2));
+}
+
 function readCompactDate(digits: string): DateResult {
   return COMPACT_YEAR_FIRST_PATTERN.test(digits)
     ? createDate(digits.slice(0, 4), digits.slice(4, 6), digits.slice(6))
-    : createNumericDate(digits.slice(4), digits.slice(2, 4), digits.slice(0, 2));
+    : readDayFirstDigits(digits);
 }
 
 /** "15" for a number, "15o" for an ordinal, "m3" for March and "?" for anything else. */
@@ -82,6 +88,7 @@ function serializeTokens(tokens: DateToken[]): string {
 
 function readDate(text: string): DateResult {
   if (COMPACT_PATTERN.test(text)) return readCompactDate(text);
+  if (ONE_SEPARATOR_PATTERN.test(text)) return readDayFirstDigits(text.replace(' ', ''));
 
   const dayFirstMatch = DAY_FIRST_PATTERN.exec(text);
   if (dayFirstMatch) {

@@ -1,22 +1,45 @@
 import * as v from 'valibot';
 
-import { MAX_LINE_ITEM_COUNT, MAX_NAME_LENGTH } from '../constants/limits';
+import {
+  MAX_AMOUNT,
+  MAX_DATE,
+  MAX_DAY_COUNT,
+  MAX_EMPLOYER_AMOUNT,
+  MAX_LINE_ITEM_COUNT,
+  MAX_NAME_LENGTH,
+  MIN_DATE,
+} from '../constants/limits';
 import { NOTICE_PAYERS, PENSION_BASES, PENSION_SCHEMES, type Calculation } from './calculation';
 import { isCalendarDate } from './calendarDate';
 import { PLAN_IDS, type Entitlement } from './entitlement';
 import { LANGUAGES } from './language';
+import { MAX_PERCENTAGE } from './parsePercentage';
 import { LEAVE_PERIODS, type RememberedInputs } from './rememberedInputs';
 import { REMINDER_TYPES, type Reminder } from './reminder';
 import { TRACKING_STATUSES, type Settings } from './settings';
 
+/** Above every result of valid inputs: the largest is a monthly salary paid for MAX_DAY_COUNT days. */
+const MAX_RESULT = MAX_AMOUNT * MAX_DAY_COUNT;
+
+function createRangeSchema(min: number, max: number): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+}
+
 const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 const name = v.pipe(v.string(), v.maxLength(MAX_NAME_LENGTH));
-const signedNumber = v.pipe(v.number(), v.finite());
-const unsignedNumber = v.pipe(v.number(), v.finite(), v.minValue(0));
+const amount = createRangeSchema(0, MAX_AMOUNT);
+const employerAmount = createRangeSchema(-MAX_EMPLOYER_AMOUNT, MAX_EMPLOYER_AMOUNT);
+const dayCount = createRangeSchema(0, MAX_DAY_COUNT);
+const wholeDayCount = v.pipe(dayCount, v.integer());
+const percentage = createRangeSchema(0, MAX_PERCENTAGE);
+const signedNumber = createRangeSchema(-MAX_RESULT, MAX_RESULT);
+const unsignedNumber = createRangeSchema(0, MAX_RESULT);
 const calendarDate = v.pipe(
   v.string(),
   v.check((text) => isCalendarDate(text)),
 );
+// A due date is computed from an input date, so it can lie after MAX_DATE.
+const inputDate = v.pipe(calendarDate, v.minValue(MIN_DATE), v.maxValue(MAX_DATE));
 export const timestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
@@ -25,16 +48,13 @@ export const timestampSchema = v.pipe(
   // Timestamps are sorted as strings, which requires UTC.
   v.transform((text) => new Date(text).toISOString()),
 );
-const lineItems = v.pipe(
-  v.array(v.object({ name, amount: unsignedNumber })),
-  v.maxLength(MAX_LINE_ITEM_COUNT),
-);
+const lineItems = v.pipe(v.array(v.object({ name, amount })), v.maxLength(MAX_LINE_ITEM_COUNT));
 
 const gratuityInputs = v.object({
-  basicSalary: unsignedNumber,
-  startDate: calendarDate,
-  endDate: calendarDate,
-  unpaidLeaveDays: unsignedNumber,
+  basicSalary: amount,
+  startDate: inputDate,
+  endDate: inputDate,
+  unpaidLeaveDays: wholeDayCount,
 });
 
 const gratuityResult = v.object({
@@ -53,7 +73,7 @@ const calculationFields = {
   label: name,
   createdAt: timestampSchema,
   rulesVersion: unsignedNumber,
-  employerAmounts: v.optional(v.record(v.string(), signedNumber)),
+  employerAmounts: v.optional(v.record(v.string(), employerAmount)),
 };
 
 export const calculationSchema: v.GenericSchema<Calculation> = v.variant('type', [
@@ -67,12 +87,12 @@ export const calculationSchema: v.GenericSchema<Calculation> = v.variant('type',
     ...calculationFields,
     type: v.literal('net'),
     inputs: v.object({
-      basic: unsignedNumber,
-      housing: unsignedNumber,
-      transport: unsignedNumber,
-      other: unsignedNumber,
+      basic: amount,
+      housing: amount,
+      transport: amount,
+      other: amount,
       pensionOn: v.boolean(),
-      pensionRate: unsignedNumber,
+      pensionRate: percentage,
       pensionScheme: v.optional(v.picklist(PENSION_SCHEMES)),
       pensionBase: v.optional(v.picklist(PENSION_BASES)),
       deductions: lineItems,
@@ -88,12 +108,12 @@ export const calculationSchema: v.GenericSchema<Calculation> = v.variant('type',
     ...calculationFields,
     type: v.literal('leave'),
     inputs: v.object({
-      startDate: calendarDate,
-      asOfDate: calendarDate,
-      taken: unsignedNumber,
-      carried: unsignedNumber,
-      unpaidLeaveDays: v.optional(unsignedNumber),
-      leaveYearStartDate: v.nullish(calendarDate),
+      startDate: inputDate,
+      asOfDate: inputDate,
+      taken: dayCount,
+      carried: dayCount,
+      unpaidLeaveDays: v.optional(wholeDayCount),
+      leaveYearStartDate: v.nullish(inputDate),
     }),
     result: v.object({ accrued: unsignedNumber, balance: signedNumber }),
   }),
@@ -102,10 +122,10 @@ export const calculationSchema: v.GenericSchema<Calculation> = v.variant('type',
     type: v.literal('settlement'),
     inputs: v.object({
       ...gratuityInputs.entries,
-      monthlyAllowanceTotal: unsignedNumber,
-      unusedLeaveDays: unsignedNumber,
-      unpaidSalaryDays: unsignedNumber,
-      unservedNoticeDays: unsignedNumber,
+      monthlyAllowanceTotal: amount,
+      unusedLeaveDays: dayCount,
+      unpaidSalaryDays: dayCount,
+      unservedNoticeDays: wholeDayCount,
       noticePayer: v.picklist(NOTICE_PAYERS),
       additions: lineItems,
       deductions: lineItems,
@@ -150,7 +170,7 @@ export const settingsSchema: v.GenericSchema<Settings> = v.object({
   disclaimerAccepted: v.boolean(),
   onboardingCompleted: v.boolean(),
   trackingStatus: v.picklist(TRACKING_STATUSES),
-  pensionRateDefault: unsignedNumber,
+  pensionRateDefault: percentage,
   isHomeAmountHidden: v.boolean(),
 });
 
@@ -164,17 +184,18 @@ export const entitlementSchema: v.GenericSchema<Entitlement> = v.object({
 
 export const rememberedInputsSchema: v.GenericSchema<RememberedInputs> = v.partial(
   v.object({
-    basicSalary: unsignedNumber,
-    housing: unsignedNumber,
-    transport: unsignedNumber,
-    other: unsignedNumber,
-    startDate: calendarDate,
-    endDate: v.nullable(calendarDate),
-    unpaidLeaveDays: unsignedNumber,
+    basicSalary: amount,
+    housing: amount,
+    transport: amount,
+    other: amount,
+    startDate: inputDate,
+    endDate: v.nullable(inputDate),
+    unpaidLeaveDays: wholeDayCount,
     pensionOn: v.boolean(),
     pensionScheme: v.picklist(PENSION_SCHEMES),
+    pensionRate: percentage,
     pensionBase: v.picklist(PENSION_BASES),
     leavePeriod: v.picklist(LEAVE_PERIODS),
-    leaveYearStartDate: calendarDate,
+    leaveYearStartDate: inputDate,
   }),
 );

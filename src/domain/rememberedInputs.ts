@@ -1,4 +1,6 @@
+import { PENSION_SCHEME_RULES } from '../constants/labourLaw';
 import type { GratuityInputs, PensionBase, PensionScheme } from './calculation';
+import { addYears } from './calendarDate';
 import { sumDecimals } from './decimal';
 
 export const LEAVE_PERIODS = [
@@ -24,6 +26,8 @@ export interface RememberedInputs {
   pensionOn?: boolean;
   /** Present once the user has chosen a scheme. */
   pensionScheme?: PensionScheme;
+  /** The rate saved in Settings since pensionScheme was chosen. It replaces the scheme's rate. */
+  pensionRate?: number;
   pensionBase?: PensionBase;
   leavePeriod?: LeavePeriod;
   /** The typed first day of the leave year, for customYear. */
@@ -31,30 +35,53 @@ export interface RememberedInputs {
 }
 
 const CLEARED_JOB_DETAILS: RememberedInputs = {
+  housing: 0,
+  transport: 0,
+  other: 0,
   endDate: null,
   unpaidLeaveDays: 0,
   leavePeriod: undefined,
   leaveYearStartDate: undefined,
 };
 
-/** The start date identifies a job. */
+/** A `startDate` within a year of the remembered one, and not after that job's end, corrects it. */
 export function isOtherJob(remembered: RememberedInputs, startDate: string | undefined): boolean {
   if (remembered.startDate === undefined || startDate === undefined) return false;
-  return startDate !== remembered.startDate;
+  if (remembered.endDate && startDate > remembered.endDate) return true;
+  return (
+    startDate < addYears(remembered.startDate, -1) || startDate > addYears(remembered.startDate, 1)
+  );
 }
 
 /**
- * What to store for a calculation's `entered` values. A new start date clears the details of the
- * previous job. A reopened calculation of another job stores nothing, so that looking back at an
- * earlier job does not replace the current one.
+ * What to store for a calculation's `entered` values. Another job clears the details of the
+ * previous one. A reopened calculation with a different start date stores nothing, so that looking
+ * back at an earlier job, however short, does not replace the current one.
  */
 export function getRememberedChanges(
   remembered: RememberedInputs,
   entered: RememberedInputs,
   reopenedStartDate?: string,
 ): RememberedInputs {
-  if (!isOtherJob(remembered, entered.startDate)) return entered;
-  return entered.startDate === reopenedStartDate ? {} : { ...CLEARED_JOB_DETAILS, ...entered };
+  const { startDate, pensionScheme } = entered;
+  const isStartDateChanged = Boolean(
+    startDate && remembered.startDate && startDate !== remembered.startDate,
+  );
+  if (isStartDateChanged && startDate === reopenedStartDate) return {};
+  return {
+    ...(isOtherJob(remembered, startDate) && CLEARED_JOB_DETAILS),
+    ...(pensionScheme && { pensionRate: undefined }),
+    ...entered,
+  };
+}
+
+/** The rate of the user's latest choice: a scheme in the form, or a rate in Settings. */
+export function getInitialPensionRate(
+  { pensionScheme, pensionRate }: RememberedInputs,
+  defaultRate: number,
+): number {
+  if (!pensionScheme) return defaultRate;
+  return pensionRate ?? PENSION_SCHEME_RULES[pensionScheme].rate;
 }
 
 /**
@@ -86,11 +113,14 @@ export function getAllowanceTotal({
   return sumDecimals([housing, transport, other]);
 }
 
-/** Allowances that add up to `total`. Housing and transport are kept if they fit within it. */
+/**
+ * Allowances that add up to `total`, with housing and transport unchanged. Empty if those two exceed
+ * `total`: a guess at which one fell would change the pension.
+ */
 export function splitAllowanceTotal(
   { housing = 0, transport = 0 }: RememberedInputs,
   total: number,
 ): RememberedInputs {
   const other = sumDecimals([total, -housing, -transport]);
-  return other >= 0 ? { housing, transport, other } : { housing: 0, transport: 0, other: total };
+  return other >= 0 ? { housing, transport, other } : {};
 }

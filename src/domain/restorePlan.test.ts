@@ -1,5 +1,9 @@
 import { createSampleCalculations } from '../../dev/sampleCalculations';
-import { createBulkReminders, createSampleReminders } from '../../dev/sampleReminders';
+import {
+  createBulkReminders,
+  createReminder,
+  createSampleReminders,
+} from '../../dev/sampleReminders';
 import { planRestore } from './restorePlan';
 
 const TODAY = '2027-01-10';
@@ -49,10 +53,14 @@ test('a free user gets the newest calculation', () => {
   expect(listIds(plan.calculations)).toEqual(['calculation-0']);
 });
 
-test('a free user gets the three soonest reminders', () => {
-  const plan = createPlan({ backup: { reminders: REMINDERS }, isPremium: false });
+test('a free user gets the soonest upcoming reminders, then the most recently overdue', () => {
+  const reminders = ['2019-05-01', '2031-01-01', '2026-12-01', TODAY, '2022-03-01'].map((dueDate) =>
+    createReminder({ id: dueDate, type: 'passport', title: 'Passport', dueDate }),
+  );
 
-  expect(listIds(plan.reminders)).toEqual(['residency', 'salary', 'emirates-id']);
+  const plan = createPlan({ backup: { reminders }, isPremium: false });
+
+  expect(listIds(plan.reminders)).toEqual([TODAY, '2031-01-01', '2026-12-01']);
 });
 
 test('a lapsed user above the free limit gets nothing more', () => {

@@ -8,7 +8,7 @@ import type { UserData } from './backupFile';
 import type { Calculation } from './calculation';
 import type { RememberedInputs } from './rememberedInputs';
 import type { Reminder } from './reminder';
-import { sortRemindersByDueDate } from './reminderDates';
+import { getDaysLeft, sortRemindersByDueDate } from './reminderDates';
 import { sortNewestFirst } from './sortNewestFirst';
 
 export interface RecordSelection<Item> {
@@ -30,7 +30,7 @@ export function hasRememberedInputs({ rememberedInputs }: UserData): boolean {
   return Object.values(rememberedInputs).some((value) => value !== undefined);
 }
 
-/** Chooses what `backup` adds to `current`: the newest calculations and soonest reminders first. */
+/** Chooses what `backup` adds to `current`: the newest calculations and upcoming reminders first. */
 export function planRestore(
   backup: UserData,
   current: UserData,
@@ -43,7 +43,7 @@ export function planRestore(
       isPremium ? MAX_CALCULATION_COUNT : FREE_CALCULATION_LIMIT,
     ),
     reminders: selectRecords(
-      sortRemindersByDueDate(removeDuplicateIds(backup.reminders), today),
+      sortUpcomingFirst(removeDuplicateIds(backup.reminders), today),
       current.reminders,
       isPremium ? MAX_REMINDER_COUNT : FREE_REMINDER_LIMIT,
     ),
@@ -62,6 +62,16 @@ export function hasRecordsToAdd(plan: RestorePlan): boolean {
 
 export function hasExcludedRecords(plan: RestorePlan): boolean {
   return plan.calculations.excludedCount > 0 || plan.reminders.excludedCount > 0;
+}
+
+/** Upcoming reminders, soonest first, then overdue ones, most recent first. */
+function sortUpcomingFirst(reminders: Reminder[], today: string): Reminder[] {
+  const sorted = sortRemindersByDueDate(reminders, today);
+  const isOverdue = (reminder: Reminder): boolean => getDaysLeft(reminder, today) < 0;
+  return [
+    ...sorted.filter((reminder) => !isOverdue(reminder)),
+    ...sorted.filter(isOverdue).reverse(),
+  ];
 }
 
 /** Keeps the first record with each id. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { RememberedInputs } from '../domain/rememberedInputs';
+import { getInitialPensionRate, type RememberedInputs } from '../domain/rememberedInputs';
 import { useStores } from './useStores';
 
 export interface FormDefaults {
@@ -12,10 +12,14 @@ export interface FormDefaults {
 /** The stores' values as the form opened. An open form does not follow their later changes. */
 export function useFormDefaults(): FormDefaults {
   const { rememberedInputs, clock, settings } = useStores();
-  const [defaults] = useState(() => ({
-    remembered: rememberedInputs.getState().rememberedInputs,
-    today: clock.getState().today,
-    pensionRate: settings.getState().settings.pensionRateDefault,
-  }));
+  const [defaults] = useState(() => {
+    const remembered = rememberedInputs.getState().rememberedInputs;
+    const { pensionRateDefault } = settings.getState().settings;
+    return {
+      remembered,
+      today: clock.getState().today,
+      pensionRate: getInitialPensionRate(remembered, pensionRateDefault),
+    };
+  });
   return defaults;
 }

@@ -1,4 +1,4 @@
-import { createTestServices, holdNextCall, launchStores } from '../../tests/launchStores';
+import { createTestServices, deferNextCall, launchStores } from '../../tests/launchStores';
 
 test.each([
   ['refreshEntitlement', 'getEntitlement'],
@@ -6,7 +6,7 @@ test.each([
 ])('a slow %s does not undo a later purchase', async (actionName, billingMethodName) => {
   const services = createTestServices();
   const { entitlement } = await launchStores(services);
-  const releaseAnswer = holdNextCall(services.billing, billingMethodName);
+  const releaseAnswer = deferNextCall(services.billing, billingMethodName);
   const query = entitlement.getState()[actionName]();
 
   await entitlement.getState().purchasePlan('lifetime');
@@ -22,7 +22,7 @@ test('a query made during a restore does not discard the restored purchase', asy
   jest
     .spyOn(services.billing, 'restore')
     .mockResolvedValue({ isPremium: true, plan: 'lifetime', expiresAt: null });
-  const releaseAnswer = holdNextCall(services.billing, 'restore');
+  const releaseAnswer = deferNextCall(services.billing, 'restore');
   const restore = entitlement.getState().restorePurchases();
 
   await entitlement.getState().refreshEntitlement();

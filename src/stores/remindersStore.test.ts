@@ -3,7 +3,7 @@ import { seedReminders } from '../../dev/seedRecords';
 import {
   createTestServices,
   flushPromises,
-  holdNextCall,
+  deferNextCall,
   launchStores,
 } from '../../tests/launchStores';
 import { deleteAllData } from './deleteAllData';
@@ -12,11 +12,11 @@ function createDraft(id, dueDate = '2027-01-20') {
   return createReminder({ id, type: 'passport', title: id, dueDate, offsets: [0] });
 }
 
-/** Saves the reminder "first", and holds its reconcile in the scheduler. */
-async function startHeldReconcile() {
+/** Saves the reminder "first", and defers its reconcile in the scheduler. */
+async function startDeferredReconcile() {
   const services = createTestServices();
   const stores = await launchStores(services);
-  const releaseScheduler = holdNextCall(services.scheduler, 'schedule');
+  const releaseScheduler = deferNextCall(services.scheduler, 'schedule');
   await stores.reminders.getState().saveReminder(createDraft('first'));
   await flushPromises();
   async function finishReconcile() {
@@ -47,13 +47,13 @@ test('a premium user can save the 1,000th reminder but not the next', async () =
 
 describe('during a reconcile', () => {
   test('a save does not wait for the scheduler', async () => {
-    const { saveReminder } = await startHeldReconcile();
+    const { saveReminder } = await startDeferredReconcile();
 
     expect(await saveReminder(createDraft('second'))).toBe('saved');
   });
 
   test('a new reminder is scheduled', async () => {
-    const { saveReminder, finishReconcile } = await startHeldReconcile();
+    const { saveReminder, finishReconcile } = await startDeferredReconcile();
 
     await saveReminder(createDraft('second', '2027-01-21'));
 
@@ -61,7 +61,7 @@ describe('during a reconcile', () => {
   });
 
   test('an edit is not overwritten when the notification ids are stored', async () => {
-    const { stores, saveReminder, finishReconcile } = await startHeldReconcile();
+    const { stores, saveReminder, finishReconcile } = await startDeferredReconcile();
 
     await saveReminder(createDraft('first', '2027-02-01'));
     await finishReconcile();
@@ -72,7 +72,7 @@ describe('during a reconcile', () => {
   });
 
   test('a deleted reminder leaves no notification', async () => {
-    const { deleteReminder, finishReconcile } = await startHeldReconcile();
+    const { deleteReminder, finishReconcile } = await startDeferredReconcile();
 
     await deleteReminder('first');
 
@@ -80,7 +80,7 @@ describe('during a reconcile', () => {
   });
 
   test('a reminder saved just after Delete all data keeps its notification', async () => {
-    const { stores, saveReminder, finishReconcile } = await startHeldReconcile();
+    const { stores, saveReminder, finishReconcile } = await startDeferredReconcile();
     void deleteAllData(stores);
     await flushPromises();
 

@@ -2,7 +2,7 @@ import { seedSettings } from '../../dev/seedRecords';
 import {
   createTestServices,
   flushPromises,
-  holdNextCall,
+  deferNextCall,
   launchStores,
 } from '../../tests/launchStores';
 
@@ -10,7 +10,7 @@ test('a tracking refusal is not undone by a settings write that began before it'
   const services = createTestServices();
   seedSettings(services, { trackingStatus: 'granted' });
   const { settings } = await launchStores(services);
-  const releaseWrite = holdNextCall(services.storage, 'multiSet');
+  const releaseWrite = deferNextCall(services.storage, 'multiSet');
   void settings.getState().updateSettings({ pensionRateDefault: 5 });
   await flushPromises();
 

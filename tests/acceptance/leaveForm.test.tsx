@@ -40,7 +40,7 @@ test('from 12 months the form assumes no period, and says why Calculate is disab
   await openLeaveForm({ startDate: '2021-01-01' });
 
   expect(screen.queryByRole('radio', { checked: true })).not.toBeOnTheScreen();
-  expect(screen.getByText('Choose which days you are counting.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a leave period')).toBeOnTheScreen();
   expect(getCalculateButton()).toBeDisabled();
 });
 
@@ -95,6 +95,53 @@ test('unpaid days are limited to the period chosen', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/\(182\)/);
 });
 
+describe('a job that has ended', () => {
+  const ENDED_JOB = {
+    startDate: '2020-01-01',
+    endDate: '2024-06-30',
+    unpaidLeaveDays: 40,
+    leavePeriod: 'sinceStart',
+  };
+
+  function getUnpaidDaysField() {
+    return screen.getByLabelText(/^Unpaid leave days/);
+  }
+
+  test('accrues until its end date, less its unpaid days', async () => {
+    await openLeaveForm(ENDED_JOB);
+
+    await calculate();
+
+    expect(getMainFigure()).toBe('131.75');
+  });
+
+  test('choosing a leave year removes its unpaid days', async () => {
+    await openLeaveForm(ENDED_JOB);
+
+    await press(/This calendar year/, 'radio');
+
+    expect(getUnpaidDaysField()).toHaveDisplayValue('');
+  });
+
+  test('choosing the whole employment fills in its unpaid days', async () => {
+    await openLeaveForm({ ...ENDED_JOB, leavePeriod: 'calendarYear' });
+    expect(getUnpaidDaysField()).toHaveDisplayValue('');
+
+    await press(/Since I started/, 'radio');
+
+    expect(getUnpaidDaysField()).toHaveDisplayValue('40');
+  });
+
+  test('the start date of another job removes its end date and unpaid days', async () => {
+    await openLeaveForm(ENDED_JOB);
+
+    await fillFields({ 'Start date': '01/08/2024' });
+
+    expect(screen.getByLabelText('Balance as of')).toHaveDisplayValue('01/07/2027');
+    expect(getUnpaidDaysField()).toHaveDisplayValue('');
+  });
+});
+
 describe('a leave year from another date', () => {
   const CUSTOM_YEAR = { startDate: '2021-01-01', leavePeriod: 'customYear' };
 
@@ -109,7 +156,7 @@ describe('a leave year from another date', () => {
   test('says that the date is missing', async () => {
     await openLeaveForm(CUSTOM_YEAR);
 
-    expect(screen.getByText('Enter the first day of your leave year.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter the leave year’s first day')).toBeOnTheScreen();
   });
 
   test.each(['01/07/2026', '02/07/2027'])(

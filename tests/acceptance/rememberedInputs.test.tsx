@@ -45,8 +45,8 @@ describe('prefill', () => {
 
   test.each([
     ['3500', '2,000', '1,500'],
-    ['1200', '', '1,200'],
-  ])('a settlement’s allowance total of %s reaches net salary', async (total, housing, other) => {
+    ['1200', '2,000', ''],
+  ])('a settlement’s allowance total of %s leaves housing at %s', async (total, housing, other) => {
     const services = await renderWithRememberedInputs({ ...SAMPLE_JOB, housing: 2_000 });
     await openForm('settlement');
     await calculate({ 'Monthly allowances': total });
@@ -102,6 +102,32 @@ describe('stale values', () => {
     expect(screen.getByLabelText('End date')).toHaveDisplayValue('10/01/2027');
     expect(screen.getByLabelText('Unpaid leave days')).toHaveDisplayValue('');
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  test('a start date corrected by a day keeps the job’s details', async () => {
+    await renderWithRememberedInputs(ENDED_JOB);
+    await openForm('gratuity');
+
+    await fillFields({ 'Start date': '02/01/2020' });
+
+    expect(screen.getByLabelText('End date')).toHaveDisplayValue('30/06/2024');
+    expect(screen.getByLabelText('Unpaid leave days')).toHaveDisplayValue('40');
+  });
+
+  test('another job does not inherit the earlier job’s allowances', async () => {
+    await renderWithRememberedInputs({
+      ...ENDED_JOB,
+      housing: 5_000,
+      transport: 1_500,
+      other: 500,
+    });
+    await openForm('gratuity');
+    await calculate({ 'Start date': '01/08/2024' });
+
+    await returnHome();
+    await openForm('settlement');
+
+    expect(screen.getByLabelText('Monthly allowances')).toHaveDisplayValue('');
   });
 
   test('returning to the remembered start date restores that job’s details', async () => {

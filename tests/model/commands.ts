@@ -98,7 +98,7 @@ async function deleteEverything(model, system) {
   if (outcome !== 'writeFailed') expectReconcile(model, system);
 }
 
-async function restore(model, system, lists) {
+async function restoreRecords(model, system, lists) {
   const createdAt = '2027-01-01T00:00:00.000Z';
   const backup = parseBackup(serializeBackup({ ...lists, rememberedInputs: {}, createdAt }, ''));
   const { outcome, plan } = await restoreBackup(system.stores, backup.value);
@@ -118,12 +118,12 @@ async function restore(model, system, lists) {
   if (outcome === 'saved') expectReconcile(model, system);
 }
 
-async function purchase(_model, system) {
+async function purchasePlan(_model, system) {
   await system.stores.entitlement.getState().purchasePlan('monthly');
   await expectStoreAnswerApplied(system);
 }
 
-async function lapse(_model, system) {
+async function expireSubscription(_model, system) {
   system.services.billing.emitOwnershipChange(null);
   await expectStoreAnswerApplied(system);
 }
@@ -136,7 +136,7 @@ async function changeClock(model, system, hourCount) {
   await expectStoreAnswerApplied(system);
 }
 
-async function restart(model, system, shouldFirstReadFail) {
+async function restartApp(model, system, shouldFirstReadFail) {
   const { services } = system;
   system.stores.stopSynchronization();
   if (shouldFirstReadFail) {
@@ -180,11 +180,11 @@ export const COMMAND_ARBITRARIES = [
   defineCommand('saveReminder', reminderArbitrary, saveReminder),
   defineCommand('deleteRecord', fc.nat(9), deleteRecord),
   defineCommand('deleteEverything', noArgument, deleteEverything),
-  defineCommand('restore', listsArbitrary, restore),
-  defineCommand('purchase', noArgument, purchase),
-  defineCommand('lapse', noArgument, lapse),
+  defineCommand('restoreRecords', listsArbitrary, restoreRecords),
+  defineCommand('purchasePlan', noArgument, purchasePlan),
+  defineCommand('expireSubscription', noArgument, expireSubscription),
   defineCommand('changeClock', fc.integer({ min: -72, max: 720 }), changeClock),
-  defineCommand('restart', fc.boolean(), restart),
+  defineCommand('restartApp', fc.boolean(), restartApp),
   defineCommand('setFailures', failuresArbitrary, setFailures),
   defineCommand('clearFailures', noFailures, setFailures),
 ];

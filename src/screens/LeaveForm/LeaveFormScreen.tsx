@@ -17,6 +17,7 @@ import {
   type LeaveFormValues,
 } from './leaveFormSchema';
 import { LeavePeriodQuestion } from './LeavePeriodQuestion';
+import { useLeavePrefill } from './useLeavePrefill';
 
 export function LeaveFormScreen({ route: { params } }: RootScreenProps<'LeaveForm'>): ReactElement {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export function LeaveFormScreen({ route: { params } }: RootScreenProps<'LeaveFor
     createLeaveFormSchema(t),
     toLeaveFormValues(defaults, params?.inputs),
   );
+  useLeavePrefill(form, params ? null : defaults);
 
   function showLeave(values: LeaveFormValues): void {
     const inputs = toLeaveInputs(values);

@@ -19,7 +19,11 @@ import {
   toDayCountText,
 } from '../../domain/fieldText';
 import { parseDate } from '../../domain/parseDate';
-import { LEAVE_PERIODS, type RememberedInputs } from '../../domain/rememberedInputs';
+import {
+  getPastEndDate,
+  LEAVE_PERIODS,
+  type RememberedInputs,
+} from '../../domain/rememberedInputs';
 import type { FormDefaults } from '../../hooks/useFormDefaults';
 import {
   advanceLeaveYearStartDate,
@@ -31,6 +35,7 @@ import {
   readServiceDates,
   type LeavePeriodValues,
 } from './leavePeriod';
+import { getUnpaidDaysPrefill } from './leavePrefill';
 
 export interface LeaveFormValues extends LeavePeriodValues {
   taken: string;
@@ -89,12 +94,13 @@ export function createLeaveFormSchema(t: TFunction): ObjectSchema<LeaveFormValue
 
 function toRememberedPeriodValues({ remembered, today }: FormDefaults): LeavePeriodValues {
   const { startDate, leavePeriod = null, leaveYearStartDate } = remembered;
+  const asOfDate = getPastEndDate(remembered, today) ?? today;
   return {
     startDate: toDateText(startDate),
-    asOfDate: toDateText(today),
+    asOfDate: toDateText(asOfDate),
     period: leavePeriod,
     leaveYearStartDate: toDateText(
-      leaveYearStartDate && advanceLeaveYearStartDate(leaveYearStartDate, today),
+      leaveYearStartDate && advanceLeaveYearStartDate(leaveYearStartDate, asOfDate),
     ),
   };
 }
@@ -110,11 +116,14 @@ function toPeriodValues(inputs: LeaveInputs): LeavePeriodValues {
 }
 
 export function toLeaveFormValues(defaults: FormDefaults, inputs?: LeaveInputs): LeaveFormValues {
+  const periodValues = inputs ? toPeriodValues(inputs) : toRememberedPeriodValues(defaults);
   return {
-    ...(inputs ? toPeriodValues(inputs) : toRememberedPeriodValues(defaults)),
+    ...periodValues,
     taken: toDayCountText(inputs?.taken),
     carried: toDayCountText(inputs?.carried),
-    unpaidLeaveDays: toDayCountText(inputs?.unpaidLeaveDays),
+    unpaidLeaveDays: inputs
+      ? toDayCountText(inputs.unpaidLeaveDays)
+      : getUnpaidDaysPrefill(defaults, periodValues),
   };
 }
 

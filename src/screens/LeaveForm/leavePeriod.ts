@@ -62,7 +62,7 @@ export function inferLeavePeriod(inputs: LeaveInputs): LeavePeriod | null {
   return matchingPeriod ?? 'customYear';
 }
 
-/** Moves a leave year's first day on by whole years, into the year that contains `today`. */
-export function advanceLeaveYearStartDate(date: string, today: string): string | null {
-  return getLeaveYearStartDate('anniversaryYear', date, today);
+/** Moves a leave year's first day on by whole years, into the year that contains `asOfDate`. */
+export function advanceLeaveYearStartDate(date: string, asOfDate: string): string | null {
+  return getLeaveYearStartDate('anniversaryYear', date, asOfDate);
 }

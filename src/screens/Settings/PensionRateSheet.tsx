@@ -9,6 +9,7 @@ import { createPercentageSchema, getValidatedValue } from '../../domain/fieldSch
 import { formatNumber } from '../../domain/formatNumber';
 import { parsePercentage } from '../../domain/parsePercentage';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useStores } from '../../hooks/useStores';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 
@@ -20,14 +21,25 @@ interface PensionRateSheetProps {
 export function PensionRateSheet({ rate, onClose }: PensionRateSheetProps): ReactElement {
   const { t } = useTranslation();
   const updateSettings = useUpdateSettings();
-  const { showSuccess } = useFeedback();
+  const stores = useStores();
+  const { showSuccess, showWriteError } = useFeedback();
   const form = useValidatedForm(object({ rate: createPercentageSchema(t) }), {
     rate: formatNumber(rate),
   });
 
+  /** A remembered scheme keeps its salary limits, and `pensionRate` replaces its rate. */
+  async function overrideSchemeRate(pensionRate: number): Promise<boolean> {
+    const { rememberedInputs, rememberInputs } = stores.rememberedInputs.getState();
+    if (!rememberedInputs.pensionScheme) return true;
+    const outcome = await rememberInputs({ pensionRate });
+    if (outcome !== 'saved') showWriteError(outcome);
+    return outcome === 'saved';
+  }
+
   async function saveRate(values: { rate: string }): Promise<void> {
     const pensionRateDefault = getValidatedValue(parsePercentage(values.rate));
     if (!(await updateSettings({ pensionRateDefault }))) return;
+    if (!(await overrideSchemeRate(pensionRateDefault))) return;
     onClose();
     showSuccess(t('settings.pensionRateSaved'));
   }

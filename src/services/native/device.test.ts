@@ -81,7 +81,7 @@ describe('subscribeToForeground', () => {
 describe('subscribeToConnectivity', () => {
   let fetchSpy;
 
-  async function subscribe() {
+  async function subscribeListener() {
     const listener = jest.fn();
     createNativeDevice().subscribeToConnectivity(listener);
     await flushPromises();
@@ -93,14 +93,14 @@ describe('subscribeToConnectivity', () => {
   });
 
   test('reports the current connectivity first', async () => {
-    expect(await subscribe()).toHaveBeenNthCalledWith(1, true);
+    expect(await subscribeListener()).toHaveBeenNthCalledWith(1, true);
   });
 
   test.each([
     [false, false],
     [null, true],
   ])('reports isConnected %s as %s', async (isConnected, expectedIsOnline) => {
-    const listener = await subscribe();
+    const listener = await subscribeListener();
     listener.mockClear();
 
     DeviceEventEmitter.emit('netInfo.networkStatusDidChange', { isConnected });
@@ -109,7 +109,7 @@ describe('subscribeToConnectivity', () => {
   });
 
   test('sends no reachability request', async () => {
-    await subscribe();
+    await subscribeListener();
 
     expect(fetchSpy).not.toHaveBeenCalled();
   });

@@ -175,7 +175,7 @@ describe('subscribeToTaps', () => {
     tapListeners.forEach((tapListener) => tapListener(response));
   }
 
-  function subscribe() {
+  function subscribeListener() {
     const listener = jest.fn();
     return { listener, unsubscribe: createNativeScheduler().subscribeToTaps(listener) };
   }
@@ -194,7 +194,7 @@ describe('subscribeToTaps', () => {
   });
 
   test('reports the reminder id of a tap', () => {
-    const { listener } = subscribe();
+    const { listener } = subscribeListener();
 
     emitTap(createResponse({ reminderId: 'r1' }));
 
@@ -202,7 +202,7 @@ describe('subscribeToTaps', () => {
   });
 
   test.each([[{}], [undefined]])('reports null for data %j', (data) => {
-    const { listener } = subscribe();
+    const { listener } = subscribeListener();
 
     emitTap(createResponse(data));
 
@@ -212,19 +212,19 @@ describe('subscribeToTaps', () => {
   test('reports the tap that launched the app', () => {
     emitTap(createResponse({ reminderId: 'r1' }));
 
-    expect(subscribe().listener.mock.calls).toEqual([['r1']]);
+    expect(subscribeListener().listener.mock.calls).toEqual([['r1']]);
   });
 
   test('does not repeat a tap to a later subscriber', () => {
     emitTap(createResponse({ reminderId: 'r1' }));
-    subscribe().unsubscribe();
+    subscribeListener().unsubscribe();
 
-    expect(subscribe().listener).not.toHaveBeenCalled();
+    expect(subscribeListener().listener).not.toHaveBeenCalled();
   });
 
   test('reports a launch tap once when it also arrives as an event', () => {
     lastResponse = createResponse({ reminderId: 'r1' });
-    const { listener } = subscribe();
+    const { listener } = subscribeListener();
 
     emitTap(createResponse({ reminderId: 'r1' }));
 
@@ -232,7 +232,7 @@ describe('subscribeToTaps', () => {
   });
 
   test('reports a later delivery with the same identifier', () => {
-    const { listener } = subscribe();
+    const { listener } = subscribeListener();
 
     emitTap(createResponse({}, 1_000));
     emitTap(createResponse({}, 2_000));
@@ -241,7 +241,7 @@ describe('subscribeToTaps', () => {
   });
 
   test('reports nothing after unsubscribing', () => {
-    const { listener, unsubscribe } = subscribe();
+    const { listener, unsubscribe } = subscribeListener();
 
     unsubscribe();
     emitTap(createResponse({ reminderId: 'r1' }));

@@ -8,7 +8,7 @@ import {
   settingsSchema,
 } from '../../domain/recordSchemas';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 export const SETTINGS_KEY = 'settings';
 export const ENTITLEMENT_KEY = 'entitlement';
