@@ -32,16 +32,9 @@ export function ChoiceField<Values extends FieldValues>({
   const { tw } = useTheme();
   const {
     field: { ref, value: selectedValue, onChange },
-    fieldState: { error },
-    formState: { submitCount },
   } = useController({ control, name });
   return (
-    <FieldFrame
-      ref={ref}
-      label={label}
-      hint={hint}
-      errorMessage={submitCount > 0 ? error?.message : undefined}
-    >
+    <FieldFrame ref={ref} label={label} hint={hint}>
       <View role="radiogroup" aria-label={label} style={tw`gap-2`}>
         {choices.map(({ value, title, description, amount }) => (
           <RadioCard
