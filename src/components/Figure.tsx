@@ -45,6 +45,8 @@ export function Figure({
     ? getFittingFontSize(value.length, availableWidth)
     : getFittingFontSize(value.length + (unit.length + 1) * UNIT_SCALE, availableWidth - UNIT_GAP);
   const unitFontSize = fontSize * UNIT_SCALE;
+  // Above the value, a stacked unit would read as the last line of the card's caption.
+  const isUnitFirst = unitPosition === 'before' && !isStacked;
   // The height must not depend on `unit`: an empty unit keeps its own line when stacked, and
   // otherwise the unit's line fits within the value's.
   const unitText = isStacked ? (
@@ -66,11 +68,11 @@ export function Figure({
       accessible
       style={isStacked ? tw`items-start` : [tw`flex-row items-baseline`, { gap: UNIT_GAP }]}
     >
-      {unitPosition === 'before' && unitText}
+      {isUnitFirst && unitText}
       <Text variant="display" color={color} style={{ fontSize }}>
         {isolateLeftToRight(value)}
       </Text>
-      {unitPosition === 'after' && unitText}
+      {!isUnitFirst && unitText}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING } from '../constants/theme';
 import { useDirection } from '../hooks/useDirection';
 import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
+import { useIsStacked } from '../hooks/useIsStacked';
 import { useTheme } from '../hooks/useTheme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -30,6 +31,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   const { t } = useTranslation();
   const { tw, colorScheme } = useTheme();
   const direction = useDirection();
+  const isStacked = useIsStacked();
   const insets = useSafeAreaInsets();
   // On iOS a screen that a notification opens would appear under a visible Modal.
   const isScreenFocused = useIsFocused();
@@ -75,7 +77,16 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
               {children}
             </View>
           </ScrollView>
-          {footer ? <View style={[tw`gap-2 px-5 pt-3`, bottomStyle]}>{footer}</View> : null}
+          {footer ? (
+            <View
+              style={[
+                tw.style('gap-2 px-5 pt-3', isStacked && 'border-t border-border'),
+                bottomStyle,
+              ]}
+            >
+              {footer}
+            </View>
+          ) : null}
         </View>
         {/* A Modal covers the app's own ToastHost. */}
         <ToastHost shouldAnnounce={false} />

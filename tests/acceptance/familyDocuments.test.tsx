@@ -127,6 +127,23 @@ describe('saving an Emirates ID', () => {
     expect(screen.getByText('1 of 3 free reminders')).toBeOnTheScreen();
   });
 
+  test('shows no confirmation while the offer is open', async () => {
+    await renderReminders();
+
+    await saveSaraEmiratesId('14032029');
+
+    expect(screen.queryByText('Reminder saved')).not.toBeOnTheScreen();
+  });
+
+  test('confirms the save once the offer is declined', async () => {
+    await renderReminders();
+    await saveSaraEmiratesId('14032029');
+
+    await press('Not now');
+
+    expect(screen.getByText('Reminder saved')).toBeOnTheScreen();
+  });
+
   test('offers nothing when the person has a residency reminder for that date', async () => {
     await renderReminders({ reminders: [SARA_RESIDENCY] });
 
@@ -191,7 +208,7 @@ test('only the passport that is too short for its holder’s residency is flagge
     { ...shortPassport, id: 'sara', title: 'Her passport', person: 'Sara' },
   ]);
 
-  expect(screen.getByRole('button', { name: /valid for over 180 days/ })).toHaveTextContent(
+  expect(screen.getByRole('button', { name: /over 180 days needed/ })).toHaveTextContent(
     /Her passport/,
   );
 });

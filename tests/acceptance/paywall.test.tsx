@@ -68,7 +68,7 @@ describe('plans', () => {
 
     await press('عرض الباقات');
 
-    expect(screen.getByText('47.99 د.إ')).toBeOnTheScreen();
+    expect(screen.getByText('47.99 درهم')).toBeOnTheScreen();
   });
 });
 

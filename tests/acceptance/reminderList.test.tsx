@@ -104,6 +104,14 @@ test('a free user sees how many free reminders are in use', async () => {
   expect(screen.getByText('2 of 3 free reminders')).toBeOnTheScreen();
 });
 
+test('at the free limit, the count leads to the Paywall', async () => {
+  await renderReminders({ scenario: 'freeAtLimits' });
+
+  await press('Add more with Premium');
+
+  expect(screen.getByText('Keep every renewal for the whole family')).toBeOnTheScreen();
+});
+
 test('a premium user sees no free count', async () => {
   await renderReminders({ scenario: 'premiumWithoutData', reminders: [PASSPORT] });
 

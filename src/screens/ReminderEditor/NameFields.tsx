@@ -54,7 +54,7 @@ export function NameFields({ control, type }: NameFieldsProps): ReactElement {
         </View>
       </View>
       {suggestions.length > 0 && (
-        <ChipGroup>
+        <ChipGroup style={!isStacked && tw`justify-end`}>
           {suggestions.map((name) => (
             <Chip key={name} icon={User} label={name} onPress={() => field.onChange(name)} />
           ))}
