@@ -14,7 +14,6 @@ import {
   createMissingAnswerTest,
   createTextSchema,
   findPercentageError,
-  getValueOrNull,
 } from '../../domain/fieldSchemas';
 import { isBlank, readValidatedAmount, toAmountText } from '../../domain/fieldText';
 import { formatCompactAmount, formatNumber } from '../../domain/formatNumber';
@@ -27,6 +26,7 @@ import {
 import { comparePensionBases } from '../../domain/netSalary';
 import { parseAmount } from '../../domain/parseAmount';
 import { parsePercentage } from '../../domain/parsePercentage';
+import { getValueOrNull } from '../../domain/parseResult';
 import type { RememberedInputs } from '../../domain/rememberedInputs';
 import type { FormDefaults } from '../../hooks/useFormDefaults';
 
@@ -101,7 +101,6 @@ export function toNetSalaryFormValues(
   inputs?: NetInputs,
 ): NetSalaryFormValues {
   const { housing, transport, other, pensionOn = false, pensionScheme } = inputs ?? remembered;
-  const schemeRate = pensionScheme && PENSION_SCHEME_RULES[pensionScheme].rate;
   // Where both bases gave the same amount, the stored base is a default, not an answer.
   const wasBaseAsked = inputs && comparePensionBases(inputs).isDifferent;
   return {
@@ -112,7 +111,7 @@ export function toNetSalaryFormValues(
     pensionOn,
     pensionScheme: pensionScheme ?? DEFAULT_PENSION_SCHEME,
     isSchemeChosen: false,
-    pensionRate: formatNumber(inputs?.pensionRate ?? schemeRate ?? pensionRate),
+    pensionRate: formatNumber(inputs?.pensionRate ?? pensionRate),
     pensionBase: (wasBaseAsked ? inputs : remembered).pensionBase ?? null,
     deductions: toLineItemValues(inputs?.deductions),
   };
