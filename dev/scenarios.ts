@@ -69,7 +69,7 @@ function seedBulkData(
   seedReminders(services, createBulkReminders(language, today, reminderCount));
 }
 
-export const SCENARIOS = {
+const SCENARIOS = {
   freshInstall: () => undefined,
   free: ({ services }) => seedSettings(services),
   freeAtLimits: seedFreeAtLimits,

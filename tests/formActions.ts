@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { seedCalculations, seedRememberedInputs } from '../dev/seedRecords';
 import { createCalculation } from '../dev/sampleCalculations';
-import { fillFields, openTab, press, renderApp } from './renderApp';
+import { fillFields, openTab, pressControl, renderApp } from './renderApp';
 
 const HOME_BUTTON_NAMES = {
   gratuity: /^Gratuity/,
@@ -18,7 +18,7 @@ export function renderWithRememberedInputs(inputs, options = {}) {
 }
 
 export function openForm(type: keyof typeof HOME_BUTTON_NAMES) {
-  return press(HOME_BUTTON_NAMES[type]);
+  return pressControl(HOME_BUTTON_NAMES[type]);
 }
 
 /** Launches the app with one saved calculation, and opens its form with Calculate again. */
@@ -30,20 +30,20 @@ export async function reopenSavedEstimate(estimate, rememberedInputs = {}) {
     },
   });
   await openTab('Saved');
-  await press(/^My label/);
-  await press('Calculate again');
+  await pressControl(/^My label/);
+  await pressControl('Calculate again');
   return services;
 }
 
-export async function calculate(textsByLabel = {}) {
+export async function submitCalculation(textsByLabel = {}) {
   await fillFields(textsByLabel);
-  await press('Calculate');
+  await pressControl('Calculate');
 }
 
 /** Goes back from a result, through its form. */
 export async function returnHome() {
-  await press('Back');
-  await press('Back');
+  await pressControl('Back');
+  await pressControl('Back');
 }
 
 export function getCalculateButton() {

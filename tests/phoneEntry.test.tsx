@@ -4,6 +4,7 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { createPhoneServices } from '../dev/createPhoneServices';
 import { PhoneRoot } from '../dev/PhoneRoot';
+import { TAB_ROLE } from '../src/navigation/TabBar';
 
 // Expo Go lacks the native modules of these packages.
 jest.mock('react-native-google-mobile-ads', () => {
@@ -36,13 +37,13 @@ test('a scenario restarts the app with its data', async () => {
 
   await selectMenuItem('premium');
 
-  expect(await screen.findByRole('tab', { name: /Settings/ })).toBeOnTheScreen();
+  expect(await screen.findByRole(TAB_ROLE, { name: /Settings/ })).toBeOnTheScreen();
 });
 
 test("a scenario leaves the phone's own data unchanged", async () => {
   await renderPhoneRoot();
   await selectMenuItem('premium');
-  await screen.findByRole('tab', { name: /Settings/ });
+  await screen.findByRole(TAB_ROLE, { name: /Settings/ });
 
   await selectMenuItem('Data on this phone');
 

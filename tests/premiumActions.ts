@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, openTab, press, renderApp } from './renderApp';
+import { fillFields, openTab, pressControl, renderApp } from './renderApp';
 
 export async function renderSettings(options = {}) {
   const services = await renderApp(options);
@@ -11,7 +11,7 @@ export async function renderSettings(options = {}) {
 /** Launches the app and opens the Paywall from Settings. */
 export async function renderPaywall(options = {}) {
   const services = await renderSettings(options);
-  await press('See plans');
+  await pressControl('See plans');
   return services;
 }
 
@@ -22,12 +22,12 @@ export function queryPaywall() {
 
 /** Goes from the Calculate tab to a result of AED 21,019.18. */
 export async function showGratuityResult(label = '') {
-  await press(/^Gratuity/);
+  await pressControl(/^Gratuity/);
   await fillFields({
     'Basic monthly salary': '10000',
     'Start date': '01/01/2020',
     'End date': '31/12/2022',
     Label: label,
   });
-  await press('Calculate');
+  await pressControl('Calculate');
 }

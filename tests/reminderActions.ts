@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { createReminder } from '../dev/sampleReminders';
 import { seedReminders } from '../dev/seedRecords';
-import { openTab, press, renderApp, runAction } from './renderApp';
+import { openTab, pressControl, renderApp, runAction } from './renderApp';
 
 /** Launches the app on the Reminders tab, with `reminders` stored beside the scenario's own. */
 export async function renderReminders({ reminders = [], configure, ...options } = {}) {
@@ -22,14 +22,14 @@ export async function renderReminders({ reminders = [], configure, ...options } 
 export async function pickOption(label: string, optionLabel: string) {
   const fieldName = new RegExp(`^${label}: `);
   const isWheel = Platform.OS === 'ios';
-  if (isWheel) await press(fieldName);
+  if (isWheel) await pressControl(fieldName);
   const picker = screen
     .getAllByLabelText(isWheel ? label : fieldName)
     .find((element) => element.props.items);
   const index = picker.props.items.findIndex((item) => item.label === optionLabel);
   const nativeEvent = isWheel ? { newValue: index, newIndex: index } : { position: index };
   await runAction(() => fireEvent(picker, isWheel ? 'change' : 'select', { nativeEvent }));
-  if (isWheel) await press('Done');
+  if (isWheel) await pressControl('Done');
 }
 
 export function readStoredReminders({ storage }) {
@@ -44,6 +44,6 @@ export function listPendingAlerts({ scheduler }) {
 }
 
 export async function buyLifetimePlan() {
-  await press(/Lifetime/, 'radio');
-  await press(/^Buy/);
+  await pressControl(/Lifetime/, 'radio');
+  await pressControl(/^Buy/);
 }

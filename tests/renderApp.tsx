@@ -5,9 +5,10 @@ import type { FakeServices } from '../dev/createFakeServices';
 import { createScenarioServices, type ScenarioName } from '../dev/scenarios';
 import { App } from '../src/App';
 import type { Language } from '../src/domain/language';
+import { TAB_ROLE } from '../src/navigation/TabBar';
 
 /** Noon, local time, on 10 January 2027. */
-export const DEFAULT_NOW = new Date(2027, 0, 10, 12);
+const DEFAULT_NOW = new Date(2027, 0, 10, 12);
 
 interface AppOptions {
   scenario?: ScenarioName;
@@ -54,13 +55,17 @@ export async function runAction(action: () => void) {
 }
 
 /** Presses the control with that accessible name. Use a RegExp for a card with several texts. */
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   const control = screen.getByRole(role, { name });
   await runAction(() => fireEvent.press(control));
 }
 
+export function getTab(name: string) {
+  return screen.getByRole(TAB_ROLE, { name });
+}
+
 export async function openTab(name: string) {
-  await press(name, 'tab');
+  await runAction(() => fireEvent.press(getTab(name)));
 }
 
 /** Replaces a field's text and keeps the focus in it. */

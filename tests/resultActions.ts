@@ -3,25 +3,25 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createCalculation } from '../dev/sampleCalculations';
 import { seedCalculations } from '../dev/seedRecords';
 import { CALCULATION_KEY_PREFIX } from '../src/stores/persistence/recordFormat';
-import { fillFields, openTab, press, renderApp, runAction } from './renderApp';
+import { fillFields, openTab, pressControl, renderApp, runAction } from './renderApp';
 
 export const SAVED_LABEL = 'My estimate';
 
 /** From Home to an unsaved result of AED 49,549.32, unless `fields` changes the inputs. */
 export async function calculateGratuity(fields = {}) {
-  await press(/^Gratuity/);
+  await pressControl(/^Gratuity/);
   await fillFields({
     'Basic monthly salary': '9000',
     'Start date': '01/01/2020',
     'End date': '31/12/2026',
     ...fields,
   });
-  await press('Calculate');
+  await pressControl('Calculate');
 }
 
 export async function openSavedResult() {
   await openTab('Saved');
-  await press(new RegExp(SAVED_LABEL));
+  await pressControl(new RegExp(SAVED_LABEL));
 }
 
 /** Launches the app with `estimate` saved, and opens it from the Saved tab. */

@@ -1,14 +1,20 @@
-// The benchmark's baseline for launch time: React Navigation tabs and nothing else.
+// The benchmark's baseline: React Navigation tabs, one text field and nothing else.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { registerRootComponent } from 'expo';
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Text, TextInput } from 'react-native';
 
 const Tabs = createBottomTabNavigator();
 
 function BareScreen(): ReactElement {
-  return <Text>Bare screen</Text>;
+  const [text, setText] = useState('');
+  return (
+    <>
+      <Text>Bare screen</Text>
+      <TextInput value={text} onChangeText={setText} />
+    </>
+  );
 }
 
 function BareApp(): ReactElement {

@@ -6,8 +6,10 @@ import { TYPOGRAPHY } from '../../src/constants/theme';
 const DIRECTION_RULES = `
   div[style*="text-align: left"], :is(h1, span, a)[style*="text-align: left"] { text-align: start !important; }
   div[style*="text-align: right"], :is(h1, span, a)[style*="text-align: right"] { text-align: end !important; }
-  input:focus { outline: none; }
 `;
+
+// A browser clips an input's text to its line box, and draws a focus ring over the app's own.
+const INPUT_RULES = 'input { line-height: 1.8; outline: none; }';
 
 /** A Text's variant is recognized by its font size and line height, so each pair must be unique. */
 function createTextScaleRules(textScale: number): string {
@@ -26,7 +28,8 @@ function createTextScaleRules(textScale: number): string {
 /** Makes the browser align and scale text as a phone does. */
 export function installPreviewStyles(textScale: number): void {
   const style = document.createElement('style');
-  style.textContent = DIRECTION_RULES + (textScale === 1 ? '' : createTextScaleRules(textScale));
+  style.textContent =
+    DIRECTION_RULES + INPUT_RULES + (textScale === 1 ? '' : createTextScaleRules(textScale));
   document.head.append(style);
 
   // react-native-web has no system text size, and resets fontScale to 1 on each resize.

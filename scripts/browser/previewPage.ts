@@ -37,9 +37,9 @@ export interface PreviewPage {
   errors: string[];
   /** Finds the control whose name is `name` or, failing that, contains it. */
   findControl(name: string, role?: Role): Promise<Locator>;
-  press(name: string, role?: Role): Promise<void>;
+  pressControl(name: string, role?: Role): Promise<void>;
   /** Replaces a field's text and leaves the field. */
-  fill(label: string, text: string): Promise<void>;
+  fillField(label: string, text: string): Promise<void>;
   waitForText(text: string): Promise<void>;
   /** Runs `change` in the page, so it cannot use variables from outside itself. */
   changeFakes(change: (fakes: FakeServices) => void): Promise<void>;
@@ -100,8 +100,8 @@ export async function openPreviewPage(
     language,
     errors,
     findControl,
-    press: async (name, role) => (await findControl(name, role)).click(),
-    async fill(label, text) {
+    pressControl: async (name, role) => (await findControl(name, role)).click(),
+    async fillField(label, text) {
       const field = await findControl(label, 'textbox');
       await field.fill(text);
       await field.blur();

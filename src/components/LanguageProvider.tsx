@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import type { Language } from '../domain/language';
@@ -12,10 +12,9 @@ interface LanguageProviderProps {
 
 /** The language travels by context, not by i18next's event, so a subtree can defer a switch. */
 export function LanguageProvider({ language, children }: LanguageProviderProps): ReactElement {
-  const { translator } = useStores();
-  const i18n = useMemo(() => translator.cloneInstance({ lng: language }), [translator, language]);
+  const { translators } = useStores();
   return (
-    <I18nextProvider i18n={i18n}>
+    <I18nextProvider i18n={translators[language]}>
       <LanguageContext value={language}>{children}</LanguageContext>
     </I18nextProvider>
   );

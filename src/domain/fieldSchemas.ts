@@ -2,12 +2,13 @@ import type { TFunction } from 'i18next';
 import { string, type StringSchema, type TestConfig } from 'yup';
 
 import { MAX_AMOUNT, MAX_DAY_COUNT, MAX_NAME_LENGTH } from '../constants/limits';
+import { normalizeName } from './fieldText';
 import { formatNumber } from './formatNumber';
 import { parseAmount } from './parseAmount';
 import { parseDate } from './parseDate';
 import { parseDayCount } from './parseDayCount';
 import { MAX_PERCENTAGE, parsePercentage } from './parsePercentage';
-import type { ParseResult } from './parseResult';
+import { getValueOrNull } from './parseResult';
 
 // Form state holds text, because yup's casts accept "1e3" and turn 31 February into 3 March.
 type TextSchema = StringSchema<string>;
@@ -106,19 +107,4 @@ export function createNameSchema(t: TFunction): TextSchema {
       ? t('fieldErrors.nameTooLong', { max: MAX_NAME_LENGTH })
       : null,
   );
-}
-
-export function normalizeName(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
-
-export function getValueOrNull<Value>(result: ParseResult<Value>): Value | null {
-  return result.ok ? result.value : null;
-}
-
-/** Reads text that its schema has accepted. `blankValue` is the value of an optional blank field. */
-export function getValidatedValue<Value>(result: ParseResult<Value>, blankValue?: Value): Value {
-  if (result.ok) return result.value;
-  if (result.errorCode === 'empty' && blankValue !== undefined) return blankValue;
-  throw new Error(`Validated text failed to parse with errorCode ${result.errorCode}.`);
 }

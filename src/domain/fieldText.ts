@@ -1,9 +1,9 @@
-import { getValidatedValue, getValueOrNull } from './fieldSchemas';
 import { formatNumericDate } from './formatDate';
 import { formatCompactAmount, formatNumber } from './formatNumber';
 import { parseAmount } from './parseAmount';
 import { parseDate } from './parseDate';
 import { parseDayCount } from './parseDayCount';
+import { getValidatedValue, getValueOrNull } from './parseResult';
 import { normalizeTypedText } from './typedText';
 
 // Conversions between a field's text and its value. A blank field and 0 stand for each other.
@@ -39,4 +39,8 @@ export function readDateOrNull(text: string): string | null {
 export function isBlank(text: string): boolean {
   const result = normalizeTypedText(text);
   return !result.ok && result.errorCode === 'empty';
+}
+
+export function normalizeName(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
 }

@@ -2,13 +2,8 @@ import type { TFunction } from 'i18next';
 import { array, object, type ISchema } from 'yup';
 
 import type { LineItem } from './calculation';
-import {
-  createAmountSchema,
-  createMissingAnswerTest,
-  createNameSchema,
-  normalizeName,
-} from './fieldSchemas';
-import { isBlank, readValidatedAmount } from './fieldText';
+import { createAmountSchema, createMissingAnswerTest, createNameSchema } from './fieldSchemas';
+import { normalizeName, isBlank, readValidatedAmount } from './fieldText';
 import { formatCompactAmount } from './formatNumber';
 
 export type LineItemListName = 'additions' | 'deductions';

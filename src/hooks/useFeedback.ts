@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useStores } from './useStores';
 
@@ -10,7 +11,8 @@ export interface Feedback {
 }
 
 export function useFeedback(): Feedback {
-  const { services, toast, translator } = useStores();
+  const { t } = useTranslation();
+  const { services, toast } = useStores();
   return useMemo(() => {
     const { showToast } = toast.getState();
     return {
@@ -19,8 +21,7 @@ export function useFeedback(): Feedback {
         showToast({ message, tone: 'success' });
       },
       showError: (message) => showToast({ message, tone: 'error' }),
-      showWriteError: (outcome) =>
-        showToast({ message: translator.t(`errors.${outcome}`), tone: 'error' }),
+      showWriteError: (outcome) => showToast({ message: t(`errors.${outcome}`), tone: 'error' }),
     };
-  }, [services, toast, translator]);
+  }, [services, toast, t]);
 }

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -33,7 +33,11 @@ export function useValidatedForm<Values extends FieldValues>(
   const form = useForm<Values>({ defaultValues, mode: 'onChange', resolver });
   const { subscribe, trigger } = form;
 
-  useEffect(() => void trigger(), [trigger]);
+  // `trigger` re-renders every field, so the first validation waits until the form has appeared.
+  const hasAppeared = useDeferredValue(true, false);
+  useEffect(() => {
+    if (hasAppeared) void trigger();
+  }, [hasAppeared, trigger]);
 
   // react-hook-form updates only the edited field's error. `trigger` and `deps` update the rest,
   // but re-render every field, so `trigger` runs only when another field's error is out of date.

@@ -36,7 +36,9 @@ export function RootNavigator(): ReactElement {
   const { colors, colorScheme } = useTheme();
   const direction = useDirection();
   const isMotionReduced = useIsMotionReduced();
-  const isOnboarded = useSettings((state) => state.settings.onboardingCompleted);
+  const isOnboarded = useSettings(
+    ({ settings }) => settings.disclaimerAccepted && settings.onboardingCompleted,
+  );
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
   useNotificationTaps(navigationRef, isReady && isOnboarded);

@@ -5,7 +5,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -14,6 +14,8 @@ import { useTheme } from '../hooks/useTheme';
 import type { HomeTabParamList } from './routes';
 
 const TAB_ICONS = { Calculate: Calculator, Reminders: Bell, Saved: Bookmark, Settings };
+/** React Native gives the tab role no iOS trait, so VoiceOver would not announce a control. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => {
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });

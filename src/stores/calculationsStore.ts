@@ -13,6 +13,8 @@ export interface CalculationsState {
   calculations: Calculation[];
   unreadableCount: number;
   readStoredRecords(): void;
+  /** The limit that one more calculation would exceed, or null. */
+  findReachedLimit(): 'limitReached' | 'storageFull' | null;
   /** Adds `calculation`, or replaces the one with its id. Only adding is subject to the limits. */
   saveCalculation(calculation: Calculation): Promise<SaveOutcome>;
   deleteCalculation(id: string): Promise<DeleteOutcome>;
@@ -34,13 +36,18 @@ export function createCalculationsStore(
       set({ calculations: sortNewestFirst(records), unreadableCount });
     },
 
+    findReachedLimit() {
+      const calculationCount = get().calculations.length;
+      if (calculationCount >= MAX_CALCULATION_COUNT) return 'storageFull';
+      return calculationCount >= FREE_CALCULATION_LIMIT && !checkPremium() ? 'limitReached' : null;
+    },
+
     saveCalculation: (calculation) =>
       enqueueMutation(async () => {
         const others = get().calculations.filter(({ id }) => id !== calculation.id);
         const isNew = others.length === get().calculations.length;
-        if (isNew && others.length >= MAX_CALCULATION_COUNT) return 'storageFull';
-        if (isNew && others.length >= FREE_CALCULATION_LIMIT && !checkPremium())
-          return 'limitReached';
+        const reachedLimit = isNew ? get().findReachedLimit() : null;
+        if (reachedLimit) return reachedLimit;
 
         const outcome = await repository.writeRecords([
           [getCalculationKey(calculation.id), calculation],

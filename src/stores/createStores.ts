@@ -1,6 +1,7 @@
 import type { i18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Language } from '../domain/language';
 import type { Services } from '../services/types';
 import { createCalculationsStore, type CalculationsState } from './calculationsStore';
 import { createClockStore, type ClockState } from './clockStore';
@@ -20,7 +21,7 @@ export interface LaunchState {
 }
 
 export interface Stores extends StoreDependencies {
-  translator: i18n;
+  translators: Record<Language, i18n>;
   calculations: StoreApi<CalculationsState>;
   clock: StoreApi<ClockState>;
   entitlement: StoreApi<EntitlementState>;
@@ -39,7 +40,7 @@ export function createStores(services: Services): Stores {
     enqueueMutation: createTaskQueue(),
   };
   const settings = createSettingsStore(dependencies);
-  const translator = createTranslator(settings.getState().settings.language);
+  const translators = { en: createTranslator('en'), ar: createTranslator('ar') };
   const entitlement = createEntitlementStore(dependencies);
   const { checkPremium } = entitlement.getState();
   const reminders = createRemindersStore(dependencies, {
@@ -48,14 +49,14 @@ export function createStores(services: Services): Stores {
   });
   const notifications = createNotificationsStore({
     services,
-    translator,
+    translators,
     remindersStore: reminders,
     settingsStore: settings,
   });
 
   return {
     ...dependencies,
-    translator,
+    translators,
     calculations: createCalculationsStore(dependencies, checkPremium),
     clock: createClockStore(services.clock),
     entitlement,

@@ -19,7 +19,7 @@ async function readStores(stores: Stores): Promise<void> {
   stores.settings.getState().readStoredRecords();
   stores.entitlement.getState().readStoredRecords();
   readUserData(stores);
-  applyLanguage(stores);
+  storeLayoutDirection(stores);
   stores.launch.setState({ status: 'ready' });
 }
 
@@ -56,15 +56,14 @@ export function startSynchronization(stores: Stores): Unsubscribe {
     }),
     stores.settings.subscribe(({ settings }, previous) => {
       if (settings.language === previous.settings.language) return;
-      applyLanguage(stores);
+      storeLayoutDirection(stores);
       void requestReconcile();
     }),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
 
-function applyLanguage({ settings, services, translator }: Stores): void {
+function storeLayoutDirection({ settings, services }: Stores): void {
   const { language } = settings.getState().settings;
-  void translator.changeLanguage(language);
   services.device.storeLayoutDirection(getDirection(language));
 }

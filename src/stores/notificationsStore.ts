@@ -1,6 +1,7 @@
 import type { i18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Language } from '../domain/language';
 import type { PermissionStatus, Services } from '../services/types';
 import { createTaskQueue } from './createTaskQueue';
 import { reconcileNotifications } from './reconcileNotifications';
@@ -21,14 +22,14 @@ export interface NotificationsState {
 
 interface NotificationsDependencies {
   services: Services;
-  translator: i18n;
+  translators: Record<Language, i18n>;
   remindersStore: StoreApi<RemindersState>;
   settingsStore: StoreApi<SettingsState>;
 }
 
 export function createNotificationsStore({
   services: { scheduler, clock },
-  translator,
+  translators,
   remindersStore,
   settingsStore,
 }: NotificationsDependencies): StoreApi<NotificationsState> {
@@ -38,7 +39,8 @@ export function createNotificationsStore({
 
   return createStore((set, get) => {
     async function readPermission(): Promise<PermissionStatus> {
-      await scheduler.configureChannel(translator.t('notifications.channelName'));
+      const { language } = settingsStore.getState().settings;
+      await scheduler.configureChannel(translators[language].t('notifications.channelName'));
       const permission = await scheduler.getPermission();
       set({ permission });
       return permission;
@@ -54,7 +56,7 @@ export function createNotificationsStore({
           scheduler,
           reminders: remindersStore.getState().reminders,
           now: clock.getCurrentTime(),
-          t: translator.getFixedT(language),
+          t: translators[language].t,
           language,
           isSuperseded: () => waitingReconcile !== null,
         });

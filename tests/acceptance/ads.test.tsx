@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { seedSettings } from '../../dev/seedRecords';
-import { advanceTime, openTab, press, renderApp, runAction } from '../renderApp';
+import { advanceTime, openTab, pressControl, renderApp, runAction } from '../renderApp';
 
 function queryBanner() {
   return screen.queryByText('Sample ad');
@@ -37,11 +37,11 @@ describe('starting the SDK', () => {
       scenario: 'freshInstall',
       configure: ({ tracking }) => (tracking.hasSystemPrompt = false),
     });
-    await press('Continue');
-    await press('Accept');
+    await pressControl('Continue');
+    await pressControl('Accept');
     expect(ads.initializeCount).toBe(0);
 
-    await press('Allow tracking');
+    await pressControl('Allow tracking');
 
     expect(ads.initializeCount).toBe(1);
   });

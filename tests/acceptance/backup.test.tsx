@@ -2,13 +2,13 @@ import { screen, within } from '@testing-library/react-native';
 
 import { openBackupScreen, pickFile } from '../backupScreen';
 import { readFixture } from '../readFixture';
-import { openTab, press } from '../renderApp';
+import { openTab, pressControl } from '../renderApp';
 import { listSavedRows } from '../savedList';
 
 const BACKUP_TEXT = readFixture('version1/backup.json');
 
 async function saveBackup(services) {
-  await press('Save a backup');
+  await pressControl('Save a backup');
   return services.files.sharedFiles[0];
 }
 
@@ -89,16 +89,16 @@ test.each([
   async (_description, resaveFile) => {
     const services = await openBackupScreen('family');
     const { content } = await saveBackup(services);
-    await press('Back');
+    await pressControl('Back');
     const expected = await readListsAndNotifications(services);
-    await press('Delete all data');
-    await press('Delete everything');
+    await pressControl('Delete all data');
+    await pressControl('Delete everything');
     expect(services.scheduler.listPending()).toEqual([]);
 
-    await press('Backup and restore');
+    await pressControl('Backup and restore');
     await pickFile(services, resaveFile(content));
-    await press('Restore data');
-    await press('Back');
+    await pressControl('Restore data');
+    await pressControl('Back');
 
     expect(await readListsAndNotifications(services)).toEqual(expected);
   },
@@ -120,7 +120,7 @@ describe('restoring', () => {
     const services = await openBackupScreen('premium');
     await pickFile(services, BACKUP_TEXT);
 
-    await press('Restore data');
+    await pressControl('Restore data');
 
     expect(readData(services, 'reminder:salary').dayOfMonth).toBe(28);
   });
@@ -130,7 +130,7 @@ describe('restoring', () => {
     const expectedInputs = readData(services, 'rememberedInputs');
     await pickFile(services, BACKUP_TEXT);
 
-    await press('Restore data');
+    await pressControl('Restore data');
 
     expect(readData(services, 'rememberedInputs')).toEqual(expectedInputs);
   });
@@ -138,7 +138,7 @@ describe('restoring', () => {
   test('the same file again has nothing to add', async () => {
     const services = await openBackupScreen('premiumWithoutData');
     await pickFile(services, BACKUP_TEXT);
-    await press('Restore data');
+    await pressControl('Restore data');
 
     await pickFile(services, BACKUP_TEXT);
 
@@ -149,7 +149,7 @@ describe('restoring', () => {
     const services = await openBackupScreen('premiumWithoutData');
     await pickFile(services, BACKUP_TEXT);
 
-    await press('Restore data');
+    await pressControl('Restore data');
 
     expect(services.scheduler.permission.promptCount).toBe(1);
   });
@@ -159,7 +159,7 @@ describe('restoring', () => {
     await pickFile(services, BACKUP_TEXT);
     services.storage.shouldFailWrites = true;
 
-    await press('Restore data');
+    await pressControl('Restore data');
 
     expect(screen.getByText(/could not store this change/)).toBeOnTheScreen();
     expect(screen.getByText('8 new')).toBeOnTheScreen();
@@ -203,7 +203,7 @@ describe('refusals', () => {
     await pickFile(services, '{}');
     services.files.textToPick = BACKUP_TEXT;
 
-    await press('Choose another file');
+    await pressControl('Choose another file');
 
     expect(screen.getByText('8 new')).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { openBackupScreen, pickFile } from '../backupScreen';
 import { readFixture } from '../readFixture';
-import { openTab, press, restartApp } from '../renderApp';
+import { openTab, pressControl, restartApp } from '../renderApp';
 
 const BACKUP_TEXT = readFixture('version1/backup.json');
 
@@ -26,7 +26,7 @@ test('the preview says what the free limits leave out', async () => {
 test('a free user restores the newest calculation and the three soonest reminders', async () => {
   const services = await openFreePreview();
 
-  await press('Restore data');
+  await pressControl('Restore data');
 
   expect(listRecordKeys(services)).toEqual([
     'calculation:gratuity',
@@ -38,42 +38,42 @@ test('a free user restores the newest calculation and the three soonest reminder
 
 test('a later restore with Premium adds the rest', async () => {
   const services = await openFreePreview();
-  await press('Restore data');
+  await pressControl('Restore data');
   services.billing.ownedPlanId = 'lifetime';
   await restartApp(services);
   await openTab('Settings');
-  await press('Backup and restore');
+  await pressControl('Backup and restore');
   await pickFile(services, BACKUP_TEXT);
 
-  await press('Restore data');
+  await pressControl('Restore data');
 
   expect(listRecordKeys(services)).toHaveLength(13);
 });
 
 test('the preview is recounted after a purchase on the Paywall', async () => {
   await openFreePreview();
-  await press('See Premium');
+  await pressControl('See Premium');
 
-  await press(/^Buy/);
+  await pressControl(/^Buy/);
 
   expect(screen.getByText('8 new')).toBeOnTheScreen();
 });
 
 test('the preview is unchanged after the Paywall is closed', async () => {
   await openFreePreview();
-  await press('See Premium');
+  await pressControl('See Premium');
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByText('7 left out')).toBeOnTheScreen();
 });
 
 test('after a partial restore, Restore purchases offers the rest from the same preview', async () => {
   const services = await openFreePreview();
-  await press('Restore data');
+  await pressControl('Restore data');
   services.billing.ownedPlanId = 'lifetime';
 
-  await press('Restore purchases');
+  await pressControl('Restore purchases');
 
   expect(screen.getByText('7 new')).toBeOnTheScreen();
 });
@@ -81,7 +81,7 @@ test('after a partial restore, Restore purchases offers the rest from the same p
 test('Restore purchases says when the account owns nothing', async () => {
   await openFreePreview();
 
-  await press('Restore purchases');
+  await pressControl('Restore purchases');
 
   expect(screen.getByText(/Nothing to restore/)).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import {
   createNetEstimate,
   createSettlementEstimate,
 } from '../../dev/sampleCalculations';
-import { fillFields, press, renderApp, restartApp } from '../renderApp';
+import { fillFields, pressControl, renderApp, restartApp } from '../renderApp';
 import {
   calculateGratuity,
   openSavedResult,
@@ -14,13 +14,13 @@ import {
 } from '../resultActions';
 
 async function enterAmounts(textsByLine) {
-  await press(/^Compare with my employer/);
+  await pressControl(/^Compare with my employer/);
   await fillFields(textsByLine);
 }
 
 async function compareAmounts(textsByLine) {
   await enterAmounts(textsByLine);
-  await press('Compare');
+  await pressControl('Compare');
 }
 
 function readEmployerAmounts(services) {
@@ -64,7 +64,7 @@ test('Save stores the amounts with the result', async () => {
   await calculateGratuity();
   await compareAmounts({ Gratuity: '40000' });
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(readEmployerAmounts(services)).toEqual({ gratuity: 40_000 });
 });
@@ -82,10 +82,10 @@ test('the comparison of a saved result is there after a restart', async () => {
 test('clearing every amount removes the comparison', async () => {
   await renderSavedResult(createGratuityEstimate());
   await compareAmounts({ Gratuity: '40000' });
-  await press('Change the amounts');
+  await pressControl('Change the amounts');
   await fillFields({ Gratuity: '' });
 
-  await press('Compare');
+  await pressControl('Compare');
 
   expect(screen.queryByText('Compared with your employer')).not.toBeOnTheScreen();
 });
@@ -94,7 +94,7 @@ test('the PDF includes the difference and its cause', async () => {
   const { files } = await renderSavedResult(createGratuityEstimate());
   await compareAmounts({ Gratuity: '48870.56' });
 
-  await press('Export PDF');
+  await pressControl('Export PDF');
 
   expect(files.sharedFiles[0].content).toMatch(/AED 678\.76 less.*basic salary × 12 ÷ 365/s);
 });
@@ -110,7 +110,7 @@ describe('closing the editor', () => {
     const services = await renderSavedResult(createGratuityEstimate());
     await enterAmounts({ Gratuity: '40000' });
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(readEmployerAmounts(services)).toEqual({ gratuity: 40_000 });
   });
@@ -119,7 +119,7 @@ describe('closing the editor', () => {
     const services = await renderSavedResult(createGratuityEstimate());
     await enterAmounts({});
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(readStoredCalculations(services)[0]).not.toHaveProperty('employerAmounts');
   });
@@ -127,9 +127,9 @@ describe('closing the editor', () => {
   test('with an invalid amount asks first, and Keep editing restores the text', async () => {
     await renderSavedResult(createSettlementEstimate());
     await enterAmounts({ Gratuity: '40000', Total: 'abc' });
-    await press('Close');
+    await pressControl('Close');
 
-    await press('Keep editing');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Gratuity')).toHaveDisplayValue('40,000');
     expect(screen.getByLabelText('Total')).toHaveDisplayValue('abc');
@@ -139,9 +139,9 @@ describe('closing the editor', () => {
     const { storage } = await renderSavedResult(createGratuityEstimate());
     await enterAmounts({ Gratuity: '40000' });
     storage.shouldFailWrites = true;
-    await press('Close');
+    await pressControl('Close');
 
-    await press('Discard');
+    await pressControl('Discard');
 
     expect(screen.getByRole('button', { name: /^Compare with my employer/ })).toBeOnTheScreen();
     expect(screen.queryByText('Discard these amounts?')).not.toBeOnTheScreen();
@@ -161,10 +161,10 @@ describe('the employer’s amounts are kept', () => {
     await renderApp();
     await calculateGratuity();
     await compareAmounts({ Gratuity: '40000' });
-    await press('Back');
+    await pressControl('Back');
     await fillFields({ 'End date': '29/12/2026' });
 
-    await press('Calculate');
+    await pressControl('Calculate');
 
     expect(screen.getByText('AED 9,500.00 less than the estimate')).toBeOnTheScreen();
   });
@@ -172,9 +172,9 @@ describe('the employer’s amounts are kept', () => {
   test('after Calculate again', async () => {
     await renderSavedResult(createSettlementEstimate());
     await compareAmounts({ 'Unused leave': '2000' });
-    await press('Calculate again');
+    await pressControl('Calculate again');
 
-    await press('Calculate');
+    await pressControl('Calculate');
 
     expect(screen.getByText('AED 1,000.00 less than the estimate')).toBeOnTheScreen();
   });
@@ -182,9 +182,9 @@ describe('the employer’s amounts are kept', () => {
   test('from a gratuity to its settlement', async () => {
     await renderSavedResult(createGratuityEstimate());
     await compareAmounts({ Gratuity: '40000' });
-    await press(/^Check your final settlement/);
+    await pressControl(/^Check your final settlement/);
 
-    await press('Calculate');
+    await pressControl('Calculate');
 
     expect(screen.getByText('AED 9,549.32 less than the estimate')).toBeOnTheScreen();
   });

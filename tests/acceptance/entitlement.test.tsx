@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { queryPaywall, renderSettings, showGratuityResult } from '../premiumActions';
-import { openTab, press, renderApp, restartApp, runAction } from '../renderApp';
+import { openTab, pressControl, renderApp, restartApp, runAction } from '../renderApp';
 
 const END_OF_DAY_7 = new Date(2027, 0, 17, 12);
 const DAY_8 = new Date(2027, 0, 18, 12);
@@ -56,7 +56,7 @@ describe('status in Settings', () => {
   test('Manage subscription opens the store', async () => {
     const { billing } = await renderSettings({ scenario: 'subscriber' });
 
-    await press('Manage subscription');
+    await pressControl('Manage subscription');
 
     expect(billing.managementOpenCount).toBe(1);
   });
@@ -65,7 +65,7 @@ describe('status in Settings', () => {
     const { billing } = await renderSettings({ scenario: 'subscriber' });
     jest.spyOn(billing, 'openSubscriptionManagement').mockRejectedValue(new Error('No store'));
 
-    await press('Manage subscription');
+    await pressControl('Manage subscription');
 
     expect(screen.getByText('Your phone could not open this.')).toBeOnTheScreen();
   });
@@ -90,7 +90,7 @@ describe('Restore purchases', () => {
     const { billing } = await renderSettings();
     billing.ownedPlanId = 'monthly';
 
-    await press('Restore purchases');
+    await pressControl('Restore purchases');
 
     expect(screen.getByText('Monthly plan')).toBeOnTheScreen();
     expect(screen.getByText('Premium restored')).toBeOnTheScreen();
@@ -99,17 +99,17 @@ describe('Restore purchases', () => {
   test('says when there is nothing to restore', async () => {
     await renderSettings();
 
-    await press('Restore purchases');
+    await pressControl('Restore purchases');
 
     expect(screen.getByText(/Nothing to restore/)).toBeOnTheScreen();
   });
 
   test('its notice is cleared by a later purchase', async () => {
     await renderSettings();
-    await press('Restore purchases');
+    await pressControl('Restore purchases');
 
-    await press('See plans');
-    await press(/^Buy/);
+    await pressControl('See plans');
+    await pressControl(/^Buy/);
 
     expect(screen.queryByText(/Nothing to restore/)).not.toBeOnTheScreen();
   });
@@ -118,7 +118,7 @@ describe('Restore purchases', () => {
     const { billing } = await renderSettings({ scenario: 'subscriber' });
     billing.mode = 'unavailable';
 
-    await press('Restore purchases');
+    await pressControl('Restore purchases');
 
     expect(screen.getByText(/Store unavailable/)).toBeOnTheScreen();
     expect(screen.getByText('Yearly plan')).toBeOnTheScreen();
@@ -152,7 +152,7 @@ describe('without an answer from the store', () => {
     await relaunchOfflineAt(DAY_8);
     await openTab('Reminders');
 
-    await press('Add reminder');
+    await pressControl('Add reminder');
 
     expect(screen.getByText('Store unavailable')).toBeOnTheScreen();
   });
@@ -187,7 +187,7 @@ describe('a refund', () => {
     await showGratuityResult();
     await runAction(() => billing.emitOwnershipChange(null));
 
-    await press('Export PDF');
+    await pressControl('Export PDF');
 
     expect(queryPaywall()).toBeOnTheScreen();
     expect(files.sharedFiles).toEqual([]);
@@ -198,7 +198,7 @@ describe('after a lapse', () => {
   async function openLapsedItem(tabName, itemName) {
     await renderApp({ scenario: 'lapsed' });
     await openTab(tabName);
-    await press(itemName);
+    await pressControl(itemName);
   }
 
   test('a calculation beyond the free limit is readable', async () => {
@@ -210,8 +210,8 @@ describe('after a lapse', () => {
   test('a calculation can be deleted', async () => {
     await openLapsedItem('Saved', /New offer/);
 
-    await press('Delete calculation');
-    await press('Delete');
+    await pressControl('Delete calculation');
+    await pressControl('Delete');
 
     expect(screen.getByText(/Current job/)).toBeOnTheScreen();
     expect(screen.queryByText(/New offer/)).not.toBeOnTheScreen();
@@ -220,8 +220,8 @@ describe('after a lapse', () => {
   test('a reminder can be deleted', async () => {
     await openLapsedItem('Reminders', /Passport/);
 
-    await press('Delete reminder');
-    await press('Delete');
+    await pressControl('Delete reminder');
+    await pressControl('Delete');
 
     expect(screen.getByRole('button', { name: /Salary day/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Passport/ })).not.toBeOnTheScreen();
@@ -231,7 +231,7 @@ describe('after a lapse', () => {
     await renderApp({ scenario: 'lapsed' });
     await showGratuityResult();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(queryPaywall()).toBeOnTheScreen();
   });

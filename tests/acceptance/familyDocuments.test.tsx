@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buyLifetimePlan, readStoredReminders, renderReminders } from '../reminderActions';
-import { fillFields, press } from '../renderApp';
+import { fillFields, pressControl } from '../renderApp';
 
 const OWN_PASSPORT = { id: 'own', type: 'passport', title: 'Own passport', dueDate: '2030-05-01' };
 const SARA_RESIDENCY = {
@@ -33,20 +33,20 @@ describe('the person', () => {
 
   test('is suggested from the names in use', async () => {
     await renderPremium(createPassports(['Sara', 'Omar']));
-    await press('Add reminder');
+    await pressControl('Add reminder');
     await fillFields({ Person: 'sa' });
 
-    await press('Sara');
+    await pressControl('Sara');
 
     expect(screen.getByLabelText('Person')).toHaveDisplayValue('Sara');
   });
 
   test('is removed by clearing the field', async () => {
     const services = await renderPremium([SARA_RESIDENCY]);
-    await press(/Visa/);
+    await pressControl(/Visa/);
     await fillFields({ Person: ' ' });
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(readStoredReminders(services)[0]).not.toHaveProperty('person');
   });
@@ -65,7 +65,7 @@ describe('the person filter', () => {
   ])('on %s lists only that person', async (chipLabel, shownTitle, hiddenTitle) => {
     await renderPremium([OWN_PASSPORT, SARA_RESIDENCY]);
 
-    await press(chipLabel, 'radio');
+    await pressControl(chipLabel, 'radio');
 
     expect(screen.getByText(shownTitle)).toBeOnTheScreen();
     expect(screen.queryByText(hiddenTitle)).not.toBeOnTheScreen();
@@ -73,20 +73,20 @@ describe('the person filter', () => {
 
   test('fills in the person of a new reminder', async () => {
     await renderPremium([OWN_PASSPORT, SARA_RESIDENCY]);
-    await press('Sara', 'radio');
+    await pressControl('Sara', 'radio');
 
-    await press('Add reminder');
+    await pressControl('Add reminder');
 
     expect(screen.getByLabelText('Person')).toHaveDisplayValue('Sara');
   });
 
   test('ends when the last reminder of its person is deleted', async () => {
     await renderPremium([OWN_PASSPORT, SARA_RESIDENCY]);
-    await press('Sara', 'radio');
-    await press(/Visa/);
-    await press('Delete reminder');
+    await pressControl('Sara', 'radio');
+    await pressControl(/Visa/);
+    await pressControl('Delete reminder');
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByText('Own passport')).toBeOnTheScreen();
   });
@@ -94,7 +94,7 @@ describe('the person filter', () => {
   test('shows the names after the sixth on request', async () => {
     await renderPremium(createPassports([...'ABCDEFGH']));
 
-    await press('2 more');
+    await pressControl('2 more');
 
     expect(screen.getByRole('radio', { name: 'H' })).toBeOnTheScreen();
   });
@@ -102,16 +102,16 @@ describe('the person filter', () => {
 
 describe('saving an Emirates ID', () => {
   async function saveSaraEmiratesId(expiryDate) {
-    await press('Add reminder');
+    await pressControl('Add reminder');
     await fillFields({ Person: 'Sara', 'Expiry date': expiryDate });
-    await press('Save');
+    await pressControl('Save');
   }
 
   test('offers a residency reminder for the same date and person', async () => {
     const services = await renderReminders();
     await saveSaraEmiratesId('14032029');
 
-    await press('Add residency reminder');
+    await pressControl('Add residency reminder');
 
     expect(listStoredResidencies(services)).toMatchObject([
       { person: 'Sara', dueDate: '2029-03-14' },
@@ -122,7 +122,7 @@ describe('saving an Emirates ID', () => {
     await renderReminders();
     await saveSaraEmiratesId('14032029');
 
-    await press('Not now');
+    await pressControl('Not now');
 
     expect(screen.getByText('1 of 3 free reminders')).toBeOnTheScreen();
   });
@@ -139,7 +139,7 @@ describe('saving an Emirates ID', () => {
     await renderReminders();
     await saveSaraEmiratesId('14032029');
 
-    await press('Not now');
+    await pressControl('Not now');
 
     expect(screen.getByText('Reminder saved')).toBeOnTheScreen();
   });
@@ -156,7 +156,7 @@ describe('saving an Emirates ID', () => {
     const services = await renderReminders({ reminders: [SARA_RESIDENCY] });
     await saveSaraEmiratesId('14032029');
 
-    await press('Update it');
+    await pressControl('Update it');
 
     expect(listStoredResidencies(services)).toMatchObject([
       { title: 'Visa', dueDate: '2029-03-14' },
@@ -166,7 +166,7 @@ describe('saving an Emirates ID', () => {
   test('as the third free reminder, adds the residency after a purchase', async () => {
     await renderReminders({ reminders: createPassports(['Omar', 'Lina']) });
     await saveSaraEmiratesId('14032029');
-    await press('Add residency reminder');
+    await pressControl('Add residency reminder');
 
     await buyLifetimePlan();
 
@@ -176,9 +176,9 @@ describe('saving an Emirates ID', () => {
   test('as the third free reminder, returns to the list when the Paywall is closed', async () => {
     await renderReminders({ reminders: createPassports(['Omar', 'Lina']) });
     await saveSaraEmiratesId('14032029');
-    await press('Add residency reminder');
+    await pressControl('Add residency reminder');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('3 of 3 free reminders')).toBeOnTheScreen();
   });
@@ -191,11 +191,11 @@ test.each([
   ['+10 years', '2037-03-14'],
 ])('Renewed with %s stores the date %s', async (chipLabel, expectedDate) => {
   const services = await renderReminders({ reminders: [SARA_RESIDENCY] });
-  await press(/Visa/);
-  await press('Renewed? Set the new date');
+  await pressControl(/Visa/);
+  await pressControl('Renewed? Set the new date');
 
-  await press(chipLabel, 'radio');
-  await press('Save');
+  await pressControl(chipLabel, 'radio');
+  await pressControl('Save');
 
   expect(readStoredReminders(services)).toMatchObject([{ id: 'visa', dueDate: expectedDate }]);
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { ScrollView, TextInput, View } from 'react-native';
 
 import { getCalculateButton, openForm, renderWithRememberedInputs } from '../formActions';
-import { fillFields, press, renderApp } from '../renderApp';
+import { fillFields, pressControl, renderApp } from '../renderApp';
 
 const DIFFERING_BASES = { basicSalary: 15_000, housing: 6_000, other: 4_000, pensionOn: true };
 const QUESTION_TOP = 900;
@@ -20,7 +20,7 @@ describe('a touch on the disabled Calculate button', () => {
     await renderApp();
     await openForm('gratuity');
 
-    await press('Calculate');
+    await pressControl('Calculate');
 
     expect(screen.getAllByRole('alert')).toHaveLength(2);
     expect(getCalculateButton()).toBeDisabled();
@@ -31,7 +31,7 @@ describe('a touch on the disabled Calculate button', () => {
     await openForm('gratuity');
     await fillFields({ 'Basic monthly salary': '9000', 'Unpaid leave days': 'x' });
 
-    await press('Calculate');
+    await pressControl('Calculate');
 
     const [focusedInput] = jest.mocked(TextInput.prototype.focus).mock.contexts;
     expect(focusedInput.props['aria-label']).toBe('Start date');
@@ -44,7 +44,7 @@ test.each(['Calculate', 'Choose a pension salary'])(
     await renderWithRememberedInputs(DIFFERING_BASES);
     await openForm('net');
 
-    await press(name);
+    await pressControl(name);
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(
       expect.objectContaining({ y: QUESTION_TOP - 20 }),

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createGratuityEstimate } from '../../dev/sampleCalculations';
 import {
-  calculate,
+  submitCalculation,
   getCalculateButton,
   getMainFigure,
   openForm,
@@ -10,10 +10,10 @@ import {
   reopenSavedEstimate,
   SAMPLE_JOB,
 } from '../formActions';
-import { fillFields, press, renderApp } from '../renderApp';
+import { fillFields, pressControl, renderApp } from '../renderApp';
 
 function calculateGratuity(salary, startDate, endDate) {
-  return calculate({
+  return submitCalculation({
     'Basic monthly salary': salary,
     'Start date': startDate,
     'End date': endDate,
@@ -35,9 +35,9 @@ test('acceptance check 1: from a fresh install, three years at 10,000 give about
     scenario: 'freshInstall',
     configure: (services) => (services.tracking.hasSystemPrompt = false),
   });
-  await press('Continue');
-  await press('Accept');
-  await press('Don’t allow');
+  await pressControl('Continue');
+  await pressControl('Accept');
+  await pressControl('Don’t allow');
   await openForm('gratuity');
 
   await calculateGratuity('10000', '2020-01-01', '2022-12-31');
@@ -77,7 +77,7 @@ test('acceptance check 4: 200 days of service give 0 and the one-year message', 
 test('a first result needs only the salary and the start date', async () => {
   await openEmptyForm();
 
-  await calculate({ 'Basic monthly salary': '9000', 'Start date': '01012020' });
+  await submitCalculation({ 'Basic monthly salary': '9000', 'Start date': '01012020' });
 
   expect(getMainFigure()).toBe('49,795.89');
 });
@@ -128,7 +128,7 @@ test('a shortcut replaces an invalid end date', async () => {
   await openPrefilledForm();
   await fillFields({ 'End date': '31/12/2019' });
 
-  await press('In 30 days');
+  await pressControl('In 30 days');
 
   expect(screen.getByLabelText('End date')).toHaveDisplayValue('09/02/2027');
   expect(getCalculateButton()).toBeEnabled();

@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { seedReminders } from '../../dev/seedRecords';
 import {
-  calculate,
+  submitCalculation,
   getGratuityCard,
   openForm,
   renderWithRememberedInputs,
   returnHome,
   SAMPLE_JOB,
 } from '../formActions';
-import { press, renderApp, restartApp, runAction } from '../renderApp';
+import { getTab, pressControl, renderApp, restartApp, runAction } from '../renderApp';
 
 function renderWithReminders(dueDatesByTitle) {
   const reminders = Object.entries(dueDatesByTitle).map(([title, dueDate], index) => ({
@@ -86,7 +86,7 @@ describe('the Gratuity card', () => {
     await renderWithRememberedInputs(SAMPLE_JOB);
     await openForm('gratuity');
 
-    await calculate({ 'End date': '31/12/2026' });
+    await submitCalculation({ 'End date': '31/12/2026' });
     await returnHome();
 
     expect(getGratuityCard()).toHaveTextContent(/job ended 31 Dec 2026.*49,549\.32/);
@@ -113,7 +113,7 @@ describe('hiding amounts', () => {
   test('removes them from the screen and from screen readers', async () => {
     await renderWithRememberedInputs(SAMPLE_JOB);
 
-    await press('Hide amounts');
+    await pressControl('Hide amounts');
 
     expect(getGratuityCard()).not.toHaveTextContent(AMOUNT_PATTERN);
     expect(getGratuityCard()).not.toHaveAccessibleName(AMOUNT_PATTERN);
@@ -121,7 +121,7 @@ describe('hiding amounts', () => {
 
   test('lasts through a restart', async () => {
     const services = await renderWithRememberedInputs(SAMPLE_JOB);
-    await press('Hide amounts');
+    await pressControl('Hide amounts');
 
     await restartApp(services);
 
@@ -130,9 +130,9 @@ describe('hiding amounts', () => {
 
   test('can be undone', async () => {
     await renderWithRememberedInputs(SAMPLE_JOB);
-    await press('Hide amounts');
+    await pressControl('Hide amounts');
 
-    await press('Show amounts');
+    await pressControl('Show amounts');
 
     expect(getGratuityCard()).toHaveTextContent(/49,795\.89/);
   });
@@ -142,7 +142,7 @@ describe('the next reminder', () => {
   test('is the soonest one that is not overdue, and opens in the editor', async () => {
     await renderWithReminders({ Lease: '2027-06-01', Licence: '2027-01-29', Visa: '2026-12-01' });
 
-    await press(/^Licence/);
+    await pressControl(/^Licence/);
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Licence');
   });
@@ -156,9 +156,9 @@ describe('the next reminder', () => {
   test('leads to the Reminders tab when there is none', async () => {
     await renderApp();
 
-    await press(/^Nothing due yet/);
+    await pressControl(/^Nothing due yet/);
 
-    expect(screen.getByRole('tab', { name: 'Reminders' })).toBeSelected();
+    expect(getTab('Reminders')).toBeSelected();
   });
 });
 

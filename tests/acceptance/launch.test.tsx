@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, press, renderApp } from '../renderApp';
+import { createFakeAds } from '../../dev/ads.fake';
+import { advanceTime, getTab, pressControl, renderApp } from '../renderApp';
 
 function BrokenBanner() {
   throw new Error('BrokenBanner failed to render.');
@@ -36,9 +37,9 @@ test('an unexpected error shows a message instead of closing the app', async () 
 
 test('Restart returns to Home after an unexpected error', async () => {
   const { ads } = await renderCrashingApp();
-  ads.Banner = () => null;
+  ads.Banner = createFakeAds().Banner;
 
-  await press('Restart');
+  await pressControl('Restart');
 
-  expect(screen.getByRole('tab', { name: 'Calculate' })).toBeSelected();
+  expect(getTab('Calculate')).toBeSelected();
 });

@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { createLeaveEstimate } from '../../dev/sampleCalculations';
 import {
-  calculate,
+  submitCalculation,
   getCalculateButton,
   getMainFigure,
   openForm,
   renderWithRememberedInputs,
   reopenSavedEstimate,
 } from '../formActions';
-import { fillFields, press, restartApp } from '../renderApp';
+import { fillFields, pressControl, restartApp } from '../renderApp';
 
 const YEAR_START_DATE = 'First day of your leave year';
 const JULY_2027 = new Date(2027, 6, 1, 12);
@@ -23,7 +23,7 @@ async function openLeaveForm(rememberedInputs) {
 test('under 12 months the form asks for no period', async () => {
   await openLeaveForm({});
 
-  await calculate({ 'Start date': '01/01/2025', 'Balance as of': '30/06/2025' });
+  await submitCalculation({ 'Start date': '01/01/2025', 'Balance as of': '30/06/2025' });
 
   expect(getMainFigure()).toBe('12');
 });
@@ -49,9 +49,9 @@ test.each([
   [/This calendar year/, '1 Jan 2027', '7.96'],
 ])('%s counts from %s and gives %s days', async (answer, date, expectedFigure) => {
   await openLeaveForm({ startDate: '2021-01-01' });
-  await press(answer, 'radio');
+  await pressControl(answer, 'radio');
 
-  await calculate({
+  await submitCalculation({
     [`Days taken since ${date}`]: '12',
     [`Days carried over from before ${date}`]: '5',
   });
@@ -62,7 +62,7 @@ test.each([
 test('the anniversary year starts on the last anniversary', async () => {
   await openLeaveForm({ startDate: '2021-09-15' });
 
-  await press(/work anniversary/, 'radio');
+  await pressControl(/work anniversary/, 'radio');
 
   expect(screen.getByLabelText('Days taken since 15 Sep 2026')).toBeOnTheScreen();
 });
@@ -70,15 +70,15 @@ test('the anniversary year starts on the last anniversary', async () => {
 test('half days are not rounded', async () => {
   await openLeaveForm({ startDate: '2027-01-01' });
 
-  await calculate({ 'Days taken since 1 Jan 2027': '7.5' });
+  await submitCalculation({ 'Days taken since 1 Jan 2027': '7.5' });
 
   expect(getMainFigure()).toBe('4.5');
 });
 
 test('the period is remembered after a restart', async () => {
   const services = await openLeaveForm({ startDate: '2021-01-01' });
-  await press(/This calendar year/, 'radio');
-  await calculate();
+  await pressControl(/This calendar year/, 'radio');
+  await submitCalculation();
 
   await restartApp(services);
   await openForm('leave');
@@ -90,7 +90,7 @@ test('unpaid days are limited to the period chosen', async () => {
   await openLeaveForm({ startDate: '2021-01-01', leavePeriod: 'sinceStart' });
   await fillFields({ 'Unpaid leave days since 1 Jan 2021': '183' });
 
-  await press(/This calendar year/, 'radio');
+  await pressControl(/This calendar year/, 'radio');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/\(182\)/);
 });
@@ -110,7 +110,7 @@ describe('a job that has ended', () => {
   test('accrues until its end date, less its unpaid days', async () => {
     await openLeaveForm(ENDED_JOB);
 
-    await calculate();
+    await submitCalculation();
 
     expect(getMainFigure()).toBe('131.75');
   });
@@ -118,7 +118,7 @@ describe('a job that has ended', () => {
   test('choosing a leave year removes its unpaid days', async () => {
     await openLeaveForm(ENDED_JOB);
 
-    await press(/This calendar year/, 'radio');
+    await pressControl(/This calendar year/, 'radio');
 
     expect(getUnpaidDaysField()).toHaveDisplayValue('');
   });
@@ -127,7 +127,7 @@ describe('a job that has ended', () => {
     await openLeaveForm({ ...ENDED_JOB, leavePeriod: 'calendarYear' });
     expect(getUnpaidDaysField()).toHaveDisplayValue('');
 
-    await press(/Since I started/, 'radio');
+    await pressControl(/Since I started/, 'radio');
 
     expect(getUnpaidDaysField()).toHaveDisplayValue('40');
   });
@@ -148,7 +148,7 @@ describe('a leave year from another date', () => {
   test('counts from the typed date', async () => {
     await openLeaveForm(CUSTOM_YEAR);
 
-    await calculate({ [YEAR_START_DATE]: '01/04/2027' });
+    await submitCalculation({ [YEAR_START_DATE]: '01/04/2027' });
 
     expect(getMainFigure()).toBe('7.56');
   });
@@ -174,7 +174,7 @@ describe('a leave year from another date', () => {
     await openLeaveForm(CUSTOM_YEAR);
     await fillFields({ [YEAR_START_DATE]: '31/02/2027' });
 
-    await press(/This calendar year/, 'radio');
+    await pressControl(/This calendar year/, 'radio');
 
     expect(getCalculateButton()).toBeEnabled();
   });
@@ -192,7 +192,7 @@ test.each([null, '2026-01-01', '2026-04-01'])(
     const estimate = createLeaveEstimate({ leaveYearStartDate });
     await reopenSavedEstimate(estimate, { leavePeriod: 'anniversaryYear' });
 
-    await calculate();
+    await submitCalculation();
 
     expect(getMainFigure()).toBe(`${estimate.result.balance}`);
   },

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { createNetEstimate } from '../../dev/sampleCalculations';
-import { seedSettings } from '../../dev/seedRecords';
+import { seedRememberedInputs, seedSettings } from '../../dev/seedRecords';
 import {
-  calculate,
+  submitCalculation,
   getCalculateButton,
   getMainFigure,
   openForm,
   renderWithRememberedInputs,
   reopenSavedEstimate,
 } from '../formActions';
-import { fillFields, press, renderApp, restartApp } from '../renderApp';
+import { fillFields, openTab, pressControl, renderApp, restartApp } from '../renderApp';
 import { renderSavedResult, SAVED_LABEL } from '../resultActions';
 
 const DIFFERING_BASES = { basicSalary: 15_000, housing: 6_000, other: 4_000, pensionOn: true };
@@ -23,15 +23,15 @@ async function openNetSalaryForm(rememberedInputs) {
 }
 
 function togglePension() {
-  return press(/Pension contribution/, 'switch');
+  return pressControl(/Pension contribution/, 'switch');
 }
 
 test('acceptance check 5: 15,000 less an 11% pension and 500 is 12,850', async () => {
   await openNetSalaryForm({});
   await togglePension();
-  await press('Add a deduction');
+  await pressControl('Add a deduction');
 
-  await calculate({
+  await submitCalculation({
     'Basic monthly salary': '10000',
     'Housing allowance': '5000',
     'Deduction 1': 'Loan',
@@ -54,7 +54,7 @@ describe('the pension rate', () => {
 
   test('keeps following Settings after a calculation without a chosen scheme', async () => {
     const services = await openNetSalaryForm({ basicSalary: 10_000, pensionOn: true });
-    await calculate();
+    await submitCalculation();
     seedSettings(services, { pensionRateDefault: 7 });
 
     await restartApp(services);
@@ -63,10 +63,26 @@ describe('the pension rate', () => {
     expect(screen.getByLabelText('Pension rate')).toHaveDisplayValue('7');
   });
 
+  test('follows a rate saved in Settings after a scheme was chosen', async () => {
+    await renderApp({
+      configure: (services) =>
+        seedRememberedInputs(services, { pensionOn: true, pensionScheme: 'law2023' }),
+    });
+    await openTab('Settings');
+    await pressControl(/^Default pension rate/);
+    await fillFields({ 'Your share': '7' });
+    await pressControl('Save');
+
+    await openTab('Calculate');
+    await openForm('net');
+
+    expect(screen.getByLabelText('Pension rate')).toHaveDisplayValue('7');
+  });
+
   test('comes from the chosen scheme, also after a restart', async () => {
     const services = await openNetSalaryForm({ basicSalary: 10_000, pensionOn: true });
-    await press('Earlier', 'radio');
-    await calculate();
+    await pressControl('Earlier', 'radio');
+    await submitCalculation();
 
     await restartApp(services);
     await openForm('net');
@@ -79,7 +95,7 @@ describe('the pension rate', () => {
     await fillFields({ 'Pension rate': '150' });
 
     await togglePension();
-    await calculate();
+    await submitCalculation();
 
     expect(getMainFigure()).toBe('10,000.00');
   });
@@ -128,16 +144,16 @@ describe('the pension base question', () => {
   ])('answered %s gives %s', async (answer, expectedFigure) => {
     await openNetSalaryForm(DIFFERING_BASES);
 
-    await press(answer, 'radio');
-    await calculate();
+    await pressControl(answer, 'radio');
+    await submitCalculation();
 
     expect(getMainFigure()).toBe(expectedFigure);
   });
 
   test('keeps its answer after a restart', async () => {
     const services = await openNetSalaryForm(DIFFERING_BASES);
-    await press(/Whole contract salary/, 'radio');
-    await calculate();
+    await pressControl(/Whole contract salary/, 'radio');
+    await submitCalculation();
 
     await restartApp(services);
     await openForm('net');
@@ -157,9 +173,9 @@ describe('the pension base question', () => {
 describe('deductions', () => {
   test('a blank row is ignored', async () => {
     await openNetSalaryForm({ basicSalary: 10_000 });
-    await press('Add a deduction');
+    await pressControl('Add a deduction');
 
-    await calculate();
+    await submitCalculation();
 
     expect(getMainFigure()).toBe('10,000.00');
     expect(screen.queryByText('Deduction 1')).not.toBeOnTheScreen();
@@ -167,7 +183,7 @@ describe('deductions', () => {
 
   test('a name without an amount disables Calculate with a reason', async () => {
     await openNetSalaryForm({ basicSalary: 10_000 });
-    await press('Add a deduction');
+    await pressControl('Add a deduction');
 
     await fillFields({ 'Deduction 1': 'Loan' });
 
@@ -177,23 +193,23 @@ describe('deductions', () => {
 
   test('removing an invalid row keeps the row after it', async () => {
     await openNetSalaryForm({ basicSalary: 10_000 });
-    await press('Add a deduction');
-    await press('Add a deduction');
+    await pressControl('Add a deduction');
+    await pressControl('Add a deduction');
     await fillFields({ 'Amount of deduction 1': '-1', 'Amount of deduction 2': '300' });
 
-    await press('Remove deduction 1');
-    await calculate();
+    await pressControl('Remove deduction 1');
+    await submitCalculation();
 
     expect(getMainFigure()).toBe('9,700.00');
   });
 
   test('adding a row replaces the previous amount input and keeps its text', async () => {
     await openNetSalaryForm({ basicSalary: 10_000 });
-    await press('Add a deduction');
+    await pressControl('Add a deduction');
     await fillFields({ 'Amount of deduction 1': '300' });
     const previousInput = screen.getByLabelText('Amount of deduction 1');
 
-    await press('Add a deduction');
+    await pressControl('Add a deduction');
 
     expect(previousInput).not.toBeOnTheScreen();
     expect(screen.getByLabelText('Amount of deduction 1')).toHaveDisplayValue('300');
@@ -203,7 +219,7 @@ describe('deductions', () => {
     const deductions = Array.from({ length: 49 }, () => ({ name: '', amount: 1 }));
     await reopenSavedEstimate(createNetEstimate({ deductions }));
 
-    await press('Add a deduction');
+    await pressControl('Add a deduction');
 
     expect(screen.getByText(/holds up to 50 lines/)).toBeOnTheScreen();
     expect(screen.queryByText('Add a deduction')).not.toBeOnTheScreen();
@@ -212,10 +228,10 @@ describe('deductions', () => {
 
 test('Calculate again keeps the label', async () => {
   await renderSavedResult(createNetEstimate());
-  await press('Calculate again');
-  await calculate();
+  await pressControl('Calculate again');
+  await submitCalculation();
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByLabelText('Label')).toHaveDisplayValue(SAVED_LABEL);
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp, restartApp } from '../renderApp';
+import { getTab, pressControl, renderApp, restartApp } from '../renderApp';
 
 function setSystemPrompt(hasSystemPrompt) {
   return (services) => {
@@ -13,8 +13,8 @@ async function reachTrackingStep(hasSystemPrompt) {
     scenario: 'freshInstall',
     configure: setSystemPrompt(hasSystemPrompt),
   });
-  await press('Continue');
-  await press('Accept');
+  await pressControl('Continue');
+  await pressControl('Accept');
   return services;
 }
 
@@ -31,7 +31,7 @@ test('a fresh install starts in the device language', async () => {
 test('choosing Arabic changes the text at once', async () => {
   await renderApp({ scenario: 'freshInstall' });
 
-  await press('العربية', 'radio');
+  await pressControl('العربية', 'radio');
 
   expect(screen.getByRole('button', { name: 'متابعة' })).toBeOnTheScreen();
 });
@@ -39,7 +39,7 @@ test('choosing Arabic changes the text at once', async () => {
 test('the disclaimer says that the app has no link to any government body', async () => {
   await renderApp({ scenario: 'freshInstall' });
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(
     screen.getByText(/no link to the labour ministry or any government body/),
@@ -52,7 +52,7 @@ test.each([
 ])('without a system prompt, %s stores the tracking status %s', async (label, expectedStatus) => {
   const services = await reachTrackingStep(false);
 
-  await press(label);
+  await pressControl(label);
 
   expect(readStoredSettings(services).trackingStatus).toBe(expectedStatus);
 });
@@ -67,16 +67,16 @@ test('with a system prompt, Continue stores the answer given to the system', asy
   const services = await reachTrackingStep(true);
   services.tracking.permission.promptAnswer = 'denied';
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(readStoredSettings(services).trackingStatus).toBe('denied');
 });
 
 test('a restart after onboarding opens Home', async () => {
   const services = await reachTrackingStep(false);
-  await press('Allow tracking');
+  await pressControl('Allow tracking');
 
   await restartApp(services);
 
-  expect(screen.getByRole('tab', { name: 'Calculate' })).toBeSelected();
+  expect(getTab('Calculate')).toBeSelected();
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createSettlementEstimate } from '../../dev/sampleCalculations';
 import { REMINDER_KEY_PREFIX } from '../../src/stores/persistence/recordFormat';
 import { buyLifetimePlan } from '../reminderActions';
-import { press, restartApp } from '../renderApp';
+import { pressControl, restartApp } from '../renderApp';
 import {
   openSavedResult,
   pressTwice,
@@ -26,7 +26,7 @@ test('a settlement shows its payment due date', async () => {
 test('one tap stores a reminder for the due date', async () => {
   const services = await renderSavedResult(createSettlementEstimate());
 
-  await press('Remind me');
+  await pressControl('Remind me');
 
   expect(listPaymentReminders(services)).toMatchObject([
     { type: 'custom', dueDate: '2027-01-14', offsets: [30, 7, 1, 0] },
@@ -36,7 +36,7 @@ test('one tap stores a reminder for the due date', async () => {
 test('the tap asks for the notification permission and schedules the alerts', async () => {
   const { scheduler } = await renderSavedResult(createSettlementEstimate());
 
-  await press('Remind me');
+  await pressControl('Remind me');
 
   expect(scheduler.permission.status).toBe('granted');
   expect(scheduler.listPending().map(({ date }) => date)).toEqual([
@@ -55,7 +55,7 @@ test('a double tap stores one reminder', async () => {
 
 test('the reminder shows as set after a restart', async () => {
   const services = await renderSavedResult(createSettlementEstimate());
-  await press('Remind me');
+  await pressControl('Remind me');
 
   await restartApp(services);
   await openSavedResult();
@@ -67,7 +67,7 @@ test('a failed write is shown', async () => {
   const { storage } = await renderSavedResult(createSettlementEstimate());
   storage.shouldFailWrites = true;
 
-  await press('Remind me');
+  await pressControl('Remind me');
 
   expect(screen.getByText(/could not store this change/)).toBeOnTheScreen();
 });
@@ -75,7 +75,7 @@ test('a failed write is shown', async () => {
 test('at the free limit the reminder waits for a purchase', async () => {
   const services = await renderSavedResult(createSettlementEstimate(), 'freeAtLimits');
 
-  await press('Remind me');
+  await pressControl('Remind me');
   expect(listPaymentReminders(services)).toHaveLength(0);
 
   await buyLifetimePlan();

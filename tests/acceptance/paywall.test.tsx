@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { queryPaywall, renderPaywall } from '../premiumActions';
-import { advanceTime, openTab, press, renderApp, runAction } from '../renderApp';
+import { advanceTime, openTab, pressControl, renderApp, runAction } from '../renderApp';
 
 const MONTHLY_PLAN = { id: 'monthly', displayPrice: '$2.00', price: 2 };
 const YEARLY_PLAN = { id: 'yearly', displayPrice: '$18.00', price: 18 };
@@ -54,7 +54,7 @@ describe('plans', () => {
   ])('states the renewal terms of the %s plan', async (planName, expectedText) => {
     await renderPaywall();
 
-    await press(new RegExp(planName), 'radio');
+    await pressControl(new RegExp(planName), 'radio');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -66,7 +66,7 @@ describe('plans', () => {
     });
     await openTab('الإعدادات');
 
-    await press('عرض الباقات');
+    await pressControl('عرض الباقات');
 
     expect(screen.getByText('47.99 درهم')).toBeOnTheScreen();
   });
@@ -107,7 +107,7 @@ describe('store unavailable', () => {
     const { billing } = await renderPaywall({ scenario: 'storeUnavailable' });
     billing.mode = 'normal';
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getAllByRole('radio')).toHaveLength(3);
   });
@@ -156,7 +156,7 @@ test.each([
 ])('the %s link opens %s', async (name, expectedUrl) => {
   const { device } = await renderPaywall();
 
-  await press(name, 'link');
+  await pressControl(name, 'link');
 
   expect(device.openedUrls).toEqual([expectedUrl]);
 });
@@ -164,7 +164,7 @@ test.each([
 test('Close returns to the opening screen', async () => {
   await renderPaywall();
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(queryPaywall()).not.toBeOnTheScreen();
   expect(screen.getByText('You are on the free plan')).toBeOnTheScreen();

@@ -2,26 +2,26 @@ import { screen } from '@testing-library/react-native';
 
 import { showGratuityResult } from '../premiumActions';
 import { buyLifetimePlan } from '../reminderActions';
-import { openTab, press, renderApp, runAction } from '../renderApp';
+import { openTab, pressControl, renderApp, runAction } from '../renderApp';
 
 async function openFromSave() {
   await showGratuityResult('Second job');
-  await press('Save');
+  await pressControl('Save');
 }
 
 async function openFromExport() {
   await showGratuityResult();
-  await press('Export PDF');
+  await pressControl('Export PDF');
 }
 
 async function openFromAddReminder() {
   await openTab('Reminders');
-  await press('Add reminder');
+  await pressControl('Add reminder');
 }
 
 async function openFromSettings() {
   await openTab('Settings');
-  await press('See plans');
+  await pressControl('See plans');
 }
 
 function renderAtLimits() {
@@ -54,8 +54,8 @@ describe('the blocked action', () => {
 
     await buyLifetimePlan();
 
-    await press('Back');
-    await press('Back');
+    await pressControl('Back');
+    await pressControl('Back');
     await openTab('Saved');
     expect(screen.getByRole('button', { name: /Second job/ })).toHaveTextContent(/21,019\.18/);
   });
@@ -74,7 +74,7 @@ describe('the blocked action', () => {
     await openFromExport();
     billing.ownedPlanId = 'yearly';
 
-    await press('Restore');
+    await pressControl('Restore');
 
     expect(files.sharedFiles).toHaveLength(1);
   });
@@ -93,7 +93,7 @@ describe('the blocked action', () => {
   test('is dropped when the Paywall is closed', async () => {
     const { billing, files } = await renderAtLimits();
     await openFromExport();
-    await press('Close');
+    await pressControl('Close');
 
     await runAction(() => billing.emitOwnershipChange('lifetime'));
 

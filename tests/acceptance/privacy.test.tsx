@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderSettings } from '../premiumActions';
-import { openTab, press, renderApp } from '../renderApp';
+import { openTab, pressControl, renderApp } from '../renderApp';
 
 async function renderPrivacyPolicy(configure) {
   const services = await renderSettings({ configure });
-  await press('Privacy policy');
+  await pressControl('Privacy policy');
   return services;
 }
 
@@ -20,7 +20,7 @@ test.each([
   await renderApp({ language, configure: ({ device }) => device.setOnline(false) });
   await openTab(tabName);
 
-  await press(title);
+  await pressControl(title);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -28,7 +28,7 @@ test.each([
 test('the policy links to its published copy', async () => {
   const { device } = await renderPrivacyPolicy();
 
-  await press('This policy online', 'link');
+  await pressControl('This policy online', 'link');
 
   expect(device.openedUrls).toEqual(['https://example.com/privacy']);
 });
@@ -43,7 +43,7 @@ describe('Ad privacy choices', () => {
   test('reopens the consent form where Google requires it', async () => {
     const { ads } = await renderPrivacyPolicy(requireConsentForm);
 
-    await press(/Ad privacy choices/);
+    await pressControl(/Ad privacy choices/);
 
     expect(ads.privacyOptionsOpenCount).toBe(1);
   });
@@ -52,7 +52,7 @@ describe('Ad privacy choices', () => {
     const { ads } = await renderPrivacyPolicy(requireConsentForm);
     jest.spyOn(ads, 'showPrivacyOptions').mockRejectedValue(new Error('Network unavailable'));
 
-    await press(/Ad privacy choices/);
+    await pressControl(/Ad privacy choices/);
 
     expect(screen.getByText('Your phone could not open this.')).toBeOnTheScreen();
   });

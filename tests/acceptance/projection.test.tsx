@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { createCalculation, createGratuityEstimate } from '../../dev/sampleCalculations';
 import { seedCalculations } from '../../dev/seedRecords';
-import { openTab, press, renderApp, runAction } from '../renderApp';
+import { openTab, pressControl, renderApp, runAction } from '../renderApp';
 
 const CHART_WIDTH = 320;
 
@@ -13,7 +13,7 @@ async function openSevenYearResult() {
   const calculation = createCalculation(createGratuityEstimate(), 'Current job');
   await renderApp({ configure: (services) => seedCalculations(services, [calculation]) });
   await openTab('Saved');
-  await press(/Current job/);
+  await pressControl(/Current job/);
   await runAction(() =>
     fireEvent(getChart(), 'layout', { nativeEvent: { layout: { width: CHART_WIDTH } } }),
   );
@@ -41,7 +41,7 @@ test.each([
 ])('%s shows that date’s amount and the difference', async (choice, expectedText) => {
   await openSevenYearResult();
 
-  await press(choice, 'radio');
+  await pressControl(choice, 'radio');
 
   expect(getChart()).toHaveAccessibilityValue({ text: expectedText });
 });
@@ -84,7 +84,7 @@ test.each(['30 Dec 2020', '29 Dec 2024', '25 Jun 2045'])(
 test('choosing the cap date shows 24 months of basic salary', async () => {
   await openSevenYearResult();
 
-  await press(/^Cap/);
+  await pressControl(/^Cap/);
 
   expect(screen.getByText('AED 216,000.00')).toBeOnTheScreen();
 });

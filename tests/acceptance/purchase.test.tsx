@@ -2,12 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { queryPaywall, renderPaywall, showGratuityResult } from '../premiumActions';
 import { buyLifetimePlan } from '../reminderActions';
-import { advanceTime, press, renderApp, runAction } from '../renderApp';
+import { advanceTime, getTab, pressControl, renderApp, runAction } from '../renderApp';
 
 async function buyInMode(mode, options) {
   const services = await renderPaywall(options);
   services.billing.mode = mode;
-  await press(/^Buy/);
+  await pressControl(/^Buy/);
   return services;
 }
 
@@ -16,7 +16,7 @@ test('acceptance check 9: buying lifetime removes the ads, and Export PDF shares
   expect(screen.getByText('Sample ad')).toBeOnTheScreen();
   await showGratuityResult();
 
-  await press('Export PDF');
+  await pressControl('Export PDF');
   await buyLifetimePlan();
 
   expect(files.sharedFiles).toEqual([
@@ -27,9 +27,9 @@ test('acceptance check 9: buying lifetime removes the ads, and Export PDF shares
       ),
     },
   ]);
-  await press('Back');
-  await press('Back');
-  expect(screen.getByRole('tab', { name: 'Calculate' })).toBeSelected();
+  await pressControl('Back');
+  await pressControl('Back');
+  expect(getTab('Calculate')).toBeSelected();
   expect(screen.queryByText('Sample ad')).not.toBeOnTheScreen();
 });
 
@@ -37,8 +37,8 @@ describe('buying', () => {
   test('buys the selected plan', async () => {
     const { billing } = await renderPaywall();
 
-    await press(/Monthly/, 'radio');
-    await press('Buy for AED 7.99 a month');
+    await pressControl(/Monthly/, 'radio');
+    await pressControl('Buy for AED 7.99 a month');
 
     expect(billing.ownedPlanId).toBe('monthly');
   });
@@ -75,7 +75,7 @@ describe('buying', () => {
     await buyInMode('refuse');
 
     expect(screen.getByText(/The purchase did not go through/)).toBeOnTheScreen();
-    await press('Close');
+    await pressControl('Close');
     expect(screen.getByText('You are on the free plan')).toBeOnTheScreen();
   });
 
@@ -83,7 +83,7 @@ describe('buying', () => {
     const { billing } = await buyInMode('refuse');
     billing.mode = 'normal';
 
-    await press(/^Buy/);
+    await pressControl(/^Buy/);
 
     expect(screen.getByText('Yearly plan')).toBeOnTheScreen();
   });
@@ -99,7 +99,7 @@ describe('buying', () => {
     const { storage } = await renderPaywall();
     storage.shouldFailWrites = true;
 
-    await press(/^Buy/);
+    await pressControl(/^Buy/);
 
     expect(screen.getByText('Yearly plan')).toBeOnTheScreen();
   });
@@ -116,8 +116,8 @@ describe('a pending purchase', () => {
   test('blocks another plan after the Paywall is reopened', async () => {
     const { billing } = await buyInMode('pending');
     billing.mode = 'normal';
-    await press('Done');
-    await press('See plans');
+    await pressControl('Done');
+    await pressControl('See plans');
 
     await buyLifetimePlan();
 
@@ -136,7 +136,7 @@ describe('a pending purchase', () => {
 
   test('unlocks premium when it completes after the Paywall has closed', async () => {
     const { billing } = await buyInMode('pending');
-    await press('Done');
+    await pressControl('Done');
     expect(screen.getByText('You are on the free plan')).toBeOnTheScreen();
 
     await runAction(() => billing.emitOwnershipChange('yearly'));
@@ -149,7 +149,7 @@ describe('going back', () => {
   test('a purchase followed by its store event pops only the Paywall', async () => {
     const { billing } = await renderApp();
     await showGratuityResult();
-    await press('Export PDF');
+    await pressControl('Export PDF');
 
     await buyLifetimePlan();
     await runAction(() => billing.emitOwnershipChange('lifetime'));
@@ -159,8 +159,8 @@ describe('going back', () => {
 
   test('a purchase that completes after Close is confirmed and pops no other screen', async () => {
     const { billing } = await buyInMode('slow');
-    await press('Close');
-    await press('Privacy policy');
+    await pressControl('Close');
+    await pressControl('Privacy policy');
 
     await advanceTime(billing.delayInMilliseconds);
 
@@ -170,7 +170,7 @@ describe('going back', () => {
 
   test('a purchase that fails after Close is reported', async () => {
     const { billing } = await buyInMode('slow');
-    await press('Close');
+    await pressControl('Close');
     billing.mode = 'refuse';
 
     await advanceTime(billing.delayInMilliseconds);
@@ -194,7 +194,7 @@ describe('going back', () => {
     test('the Paywall closes after the reminder does', async () => {
       await completePurchaseUnderReminder();
 
-      await press('Close');
+      await pressControl('Close');
 
       expect(screen.getByText('Yearly plan')).toBeOnTheScreen();
     });
@@ -206,7 +206,7 @@ describe('Restore', () => {
     const { billing } = await renderPaywall();
     billing.ownedPlanId = 'lifetime';
 
-    await press('Restore');
+    await pressControl('Restore');
 
     expect(queryPaywall()).not.toBeOnTheScreen();
     expect(screen.getByText('Premium restored')).toBeOnTheScreen();
@@ -215,7 +215,7 @@ describe('Restore', () => {
   test('an account without purchases has nothing to restore', async () => {
     await renderPaywall();
 
-    await press('Restore');
+    await pressControl('Restore');
 
     expect(screen.getByText('Nothing to restore on this store account.')).toBeOnTheScreen();
   });
@@ -224,7 +224,7 @@ describe('Restore', () => {
     const { billing } = await renderPaywall();
     billing.mode = 'unavailable';
 
-    await press('Restore');
+    await pressControl('Restore');
 
     expect(screen.getByText('Store unavailable. Try restoring again later.')).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createGratuityEstimate } from '../../dev/sampleCalculations';
 import {
-  calculate,
+  submitCalculation,
   getGratuityCard,
   getMainFigure,
   openForm,
@@ -24,7 +24,7 @@ describe('prefill', () => {
   ])('after a restart, the %s form has the %s', async (type, label, expectedText) => {
     const services = await renderApp();
     await openForm('gratuity');
-    await calculate({ 'Basic monthly salary': '9000', 'Start date': '01012020' });
+    await submitCalculation({ 'Basic monthly salary': '9000', 'Start date': '01012020' });
 
     await restartApp(services);
     await openForm(type);
@@ -35,7 +35,7 @@ describe('prefill', () => {
   test('allowances from the net salary form add up in the settlement form', async () => {
     await renderWithRememberedInputs(SAMPLE_JOB);
     await openForm('net');
-    await calculate({ 'Housing allowance': '2000', 'Other allowances': '750.50' });
+    await submitCalculation({ 'Housing allowance': '2000', 'Other allowances': '750.50' });
 
     await returnHome();
     await openForm('settlement');
@@ -49,7 +49,7 @@ describe('prefill', () => {
   ])('a settlement’s allowance total of %s leaves housing at %s', async (total, housing, other) => {
     const services = await renderWithRememberedInputs({ ...SAMPLE_JOB, housing: 2_000 });
     await openForm('settlement');
-    await calculate({ 'Monthly allowances': total });
+    await submitCalculation({ 'Monthly allowances': total });
 
     await restartApp(services);
     await openForm('net');
@@ -63,7 +63,7 @@ describe('prefill', () => {
     services.storage.shouldFailWrites = true;
     await openForm('gratuity');
 
-    await calculate({ 'End date': '31/12/2026' });
+    await submitCalculation({ 'End date': '31/12/2026' });
 
     expect(getMainFigure()).toBe('49,549.32');
     expect(screen.getByText(/could not store this change/)).toBeOnTheScreen();
@@ -74,7 +74,7 @@ describe('stale values', () => {
   test('a planned end date that has passed does not end the job', async () => {
     const services = await renderWithRememberedInputs(SAMPLE_JOB);
     await openForm('gratuity');
-    await calculate({ 'End date': '31/01/2027' });
+    await submitCalculation({ 'End date': '31/01/2027' });
 
     services.clock.setTime(new Date(2027, 2, 1));
     await restartApp(services);
@@ -87,7 +87,7 @@ describe('stale values', () => {
     await openForm('gratuity');
     await runAction(() => services.clock.advanceTo(new Date(2027, 0, 11)));
 
-    await calculate();
+    await submitCalculation();
     await returnHome();
 
     expect(getGratuityCard()).toHaveTextContent(/If today were your last day/);
@@ -122,7 +122,7 @@ describe('stale values', () => {
       other: 500,
     });
     await openForm('gratuity');
-    await calculate({ 'Start date': '01/08/2024' });
+    await submitCalculation({ 'Start date': '01/08/2024' });
 
     await returnHome();
     await openForm('settlement');
@@ -153,7 +153,7 @@ describe('stale values', () => {
     await renderWithRememberedInputs(ENDED_JOB);
     await openForm('leave');
 
-    await calculate({ 'Start date': '01/07/2026' });
+    await submitCalculation({ 'Start date': '01/07/2026' });
     await returnHome();
 
     expect(getGratuityCard()).toHaveAccessibleName(/until you qualify\. 171 days/);
@@ -165,7 +165,7 @@ describe('stale values', () => {
   ])('recalculating %s leaves the Home figure alone', async (_, inputs) => {
     const services = await reopenSavedEstimate(createGratuityEstimate(inputs), SAMPLE_JOB);
 
-    await calculate();
+    await submitCalculation();
     await restartApp(services);
 
     expect(getGratuityCard()).toHaveTextContent(/49,795\.89/);

@@ -8,21 +8,28 @@ import {
   readStoredReminders,
   renderReminders,
 } from '../reminderActions';
-import { advanceTime, fillFields, press, restartApp, openTab, runAction } from '../renderApp';
+import {
+  advanceTime,
+  fillFields,
+  pressControl,
+  restartApp,
+  openTab,
+  runAction,
+} from '../renderApp';
 
 const PASSPORT = { id: 'passport', type: 'passport', title: 'My passport', dueDate: '2027-08-14' };
 const THREE_PASSPORTS = ['a', 'b', 'c'].map((id) => ({ ...PASSPORT, id }));
 
 async function openNewReminder(typeName, options) {
   const services = await renderReminders(options);
-  await press('Add reminder');
+  await pressControl('Add reminder');
   await pickOption('Type', typeName);
   return services;
 }
 
 async function openStoredPassport(options) {
   const services = await renderReminders({ reminders: [PASSPORT], ...options });
-  await press(/My passport/);
+  await pressControl(/My passport/);
   return services;
 }
 
@@ -37,7 +44,7 @@ describe('a new reminder', () => {
     const services = await openNewReminder('Passport');
     await fillFields({ Title: '  Old   passport ', 'Expiry date': '14082027' });
 
-    await press('Save');
+    await pressControl('Save');
     await restartApp(services);
     await openTab('Reminders');
 
@@ -65,7 +72,7 @@ describe('a new reminder', () => {
     const services = await openNewReminder('Other');
     await fillFields({ 'Due date': '01032027' });
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(readStoredReminders(services)).toMatchObject([{ type: 'custom', title: 'Reminder' }]);
   });
@@ -88,7 +95,7 @@ describe('a new reminder', () => {
     await fillFields({ 'Expiry date': '14082027' });
     services.storage.shouldFailWrites = true;
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/could not store this change/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Expiry date')).toHaveDisplayValue('14/08/2027');
@@ -101,7 +108,7 @@ describe('a new reminder', () => {
     });
     await fillFields({ Title: 'Visa', 'Expiry date': '01032028' });
     await runAction(() => services.billing.emitOwnershipChange(null));
-    await press('Save');
+    await pressControl('Save');
 
     await buyLifetimePlan();
 
@@ -149,7 +156,7 @@ describe('changing the type', () => {
 
   test('keeps the chosen offsets that the new type offers', async () => {
     await openNewReminder('Passport');
-    await press('7 days', 'checkbox');
+    await pressControl('7 days', 'checkbox');
 
     await pickOption('Type', 'Other');
 
@@ -172,7 +179,7 @@ describe('the schedule', () => {
     const services = await openNewReminder('Salary day');
 
     await pickOption('Day of the month', '31');
-    await press('Save');
+    await pressControl('Save');
 
     expect(readStoredReminders(services)).toMatchObject([{ dayOfMonth: 31, dueDate: null }]);
   });
@@ -208,7 +215,7 @@ describe('the schedule', () => {
   test('needs at least one offset', async () => {
     await openNewReminder('Salary day');
 
-    await press('On the day', 'checkbox');
+    await pressControl('On the day', 'checkbox');
 
     expect(screen.getByText('Choose at least one alert.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
@@ -236,10 +243,10 @@ describe('Scan ID', () => {
 
     for (const typedDate of ['01012030', '01012031']) {
       await fillFields({ 'Expiry date': typedDate });
-      await press('Scan ID');
+      await pressControl('Scan ID');
       await advanceTime(1_000);
-      await press('Take photo');
-      await press('Use this date');
+      await pressControl('Take photo');
+      await pressControl('Use this date');
     }
 
     expect(screen.getByLabelText('Expiry date')).toHaveDisplayValue('02/09/2028');
@@ -251,16 +258,16 @@ describe('a stored reminder', () => {
     await openStoredPassport({ scenario: 'lapsed' });
     await fillFields({ Title: 'Travel' });
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('button', { name: /Travel/ })).toBeOnTheScreen();
   });
 
   test('is kept when its deletion is cancelled', async () => {
     const services = await openStoredPassport();
-    await press('Delete reminder');
+    await pressControl('Delete reminder');
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(readStoredReminders(services)).toHaveLength(1);
   });
@@ -268,9 +275,9 @@ describe('a stored reminder', () => {
   test('is deleted without a question about its edits', async () => {
     await openStoredPassport();
     await fillFields({ Title: 'Travel' });
-    await press('Delete reminder');
+    await pressControl('Delete reminder');
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByText('Never miss a renewal')).toBeOnTheScreen();
   });
@@ -278,9 +285,9 @@ describe('a stored reminder', () => {
   test('stays open when deleting it fails', async () => {
     const services = await openStoredPassport();
     services.storage.shouldFailWrites = true;
-    await press('Delete reminder');
+    await pressControl('Delete reminder');
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByText(/could not store this change/)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Edit reminder' })).toBeOnTheScreen();
@@ -290,10 +297,10 @@ describe('a stored reminder', () => {
     const { scheduler } = await openStoredPassport({ scenario: 'premium' });
     await runAction(() => scheduler.tapNotification('salary'));
     await runAction(() => scheduler.tapNotification('passport'));
-    await press('Delete reminder');
-    await press('Delete');
+    await pressControl('Delete reminder');
+    await pressControl('Delete');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('This reminder is gone')).toBeOnTheScreen();
   });
@@ -302,10 +309,10 @@ describe('a stored reminder', () => {
 describe('leaving the editor', () => {
   test('asks nothing when an edit was undone', async () => {
     await openStoredPassport();
-    await press('30 days', 'checkbox');
-    await press('30 days', 'checkbox');
+    await pressControl('30 days', 'checkbox');
+    await pressControl('30 days', 'checkbox');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByRole('heading', { name: 'Reminders' })).toBeOnTheScreen();
   });
@@ -313,9 +320,9 @@ describe('leaving the editor', () => {
   test('keeps the edits on Keep editing', async () => {
     await openStoredPassport();
     await fillFields({ Title: 'Travel' });
-    await press('Close');
+    await pressControl('Close');
 
-    await press('Keep editing');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Travel');
   });
@@ -323,9 +330,9 @@ describe('leaving the editor', () => {
   test('leaves the reminder unchanged on Discard', async () => {
     await openStoredPassport();
     await fillFields({ Title: 'Travel' });
-    await press('Close');
+    await pressControl('Close');
 
-    await press('Discard');
+    await pressControl('Discard');
 
     expect(screen.getByRole('button', { name: /My passport/ })).toBeOnTheScreen();
   });

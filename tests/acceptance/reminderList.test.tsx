@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createBulkReminders } from '../../dev/sampleReminders';
 import { COLORS } from '../../src/constants/theme';
 import { buyLifetimePlan, renderReminders } from '../reminderActions';
-import { press, runAction } from '../renderApp';
+import { pressControl, runAction } from '../renderApp';
 
 const PASSPORT = { id: 'passport', type: 'passport', title: 'My passport', dueDate: '2027-01-18' };
 
@@ -14,14 +14,14 @@ function listRows() {
 test('acceptance check 7: a free user with 3 reminders taps add and the Paywall opens', async () => {
   await renderReminders({ scenario: 'freeAtLimits' });
 
-  await press('Add reminder');
+  await pressControl('Add reminder');
 
   expect(screen.getByText('Mustahaq Premium')).toBeOnTheScreen();
 });
 
 test('after a purchase at the limit, the editor opens', async () => {
   await renderReminders({ scenario: 'freeAtLimits' });
-  await press('Add reminder');
+  await pressControl('Add reminder');
 
   await buyLifetimePlan();
 
@@ -34,7 +34,7 @@ test('at the most reminders that the app holds, add says so', async () => {
     reminders: createBulkReminders('en', '2027-01-10', 1_000),
   });
 
-  await press('Add reminder');
+  await pressControl('Add reminder');
 
   expect(screen.getByText(/Mustahaq is full/)).toBeOnTheScreen();
 });
@@ -44,7 +44,7 @@ test.each(['Emirates ID', 'Residency', 'Passport', 'Salary day'])(
   async (typeName) => {
     await renderReminders();
 
-    await press(typeName);
+    await pressControl(typeName);
 
     expect(screen.getByLabelText(`Type: ${typeName}`)).toBeOnTheScreen();
   },
@@ -107,7 +107,7 @@ test('a free user sees how many free reminders are in use', async () => {
 test('at the free limit, the count leads to the Paywall', async () => {
   await renderReminders({ scenario: 'freeAtLimits' });
 
-  await press('Add more with Premium');
+  await pressControl('Add more with Premium');
 
   expect(screen.getByText('Keep every renewal for the whole family')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import {
   IOS_NOTIFICATION_LIMITS,
 } from '../../src/constants/reminders';
 import { listPendingAlerts, readStoredReminders, renderReminders } from '../reminderActions';
-import { fillFields, openTab, press, renderApp, runAction } from '../renderApp';
+import { fillFields, getTab, openTab, pressControl, renderApp, runAction } from '../renderApp';
 
 const PASSPORT = {
   id: 'passport',
@@ -16,12 +16,12 @@ const PASSPORT = {
 };
 
 async function savePassportDueInEightDays() {
-  await press('Passport');
+  await pressControl('Passport');
   await fillFields({ 'Expiry date': '18012027' });
   for (const label of ['270 days', '210 days', '30 days', '1 day', 'On the day']) {
-    await press(label, 'checkbox');
+    await pressControl(label, 'checkbox');
   }
-  await press('Save');
+  await pressControl('Save');
 }
 
 function renderWithPermission(status, reminders = [PASSPORT]) {
@@ -53,19 +53,19 @@ test('acceptance check 8: deleting the reminder beforehand cancels its notificat
   await savePassportDueInEightDays();
   expect(scheduler.listPending()).toHaveLength(1);
 
-  await press(/8 days left/);
-  await press('Delete reminder');
-  await press('Delete');
+  await pressControl(/8 days left/);
+  await pressControl('Delete reminder');
+  await pressControl('Delete');
 
   expect(scheduler.listPending()).toEqual([]);
 });
 
 test('changing the date moves the notification', async () => {
   const services = await renderReminders({ reminders: [PASSPORT] });
-  await press(/8 days left/);
+  await pressControl(/8 days left/);
   await fillFields({ 'Expiry date': '01032027' });
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(listPendingAlerts(services)).toMatchObject([{ date: new Date(2027, 1, 22, 9) }]);
 });
@@ -79,9 +79,9 @@ test('a notification names the person', async () => {
 test('a language change rewrites the notification and its default title', async () => {
   const services = await renderReminders({ reminders: [PASSPORT] });
   await openTab('Settings');
-  await press(/Language/);
+  await pressControl(/Language/);
 
-  await press('العربية', 'radio');
+  await pressControl('العربية', 'radio');
 
   expect(listPendingAlerts(services)).toMatchObject([
     { title: 'جواز السفر', body: 'تنتهي الصلاحية بعد 7 أيام، في 18 يناير 2027.' },
@@ -94,8 +94,8 @@ describe('the permission', () => {
     expect(scheduler.permission.promptCount).toBe(0);
 
     await savePassportDueInEightDays();
-    await press(/8 days left/);
-    await press('Save');
+    await pressControl(/8 days left/);
+    await pressControl('Save');
 
     expect(scheduler.permission.promptCount).toBe(1);
   });
@@ -129,7 +129,7 @@ describe('the permission', () => {
   test('when denied, can be changed in the system settings from the banner', async () => {
     const { device } = await renderWithPermission('denied');
 
-    await press('Open settings');
+    await pressControl('Open settings');
 
     expect(device.systemSettingsOpenCount).toBe(1);
   });
@@ -147,7 +147,7 @@ describe('the permission', () => {
   test('is asked for again from the banner while the system can still prompt', async () => {
     const { scheduler } = await renderWithPermission('undetermined');
 
-    await press('Allow notifications');
+    await pressControl('Allow notifications');
 
     expect(scheduler.permission.promptCount).toBe(1);
     expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen();
@@ -173,7 +173,7 @@ describe('a scheduling failure', () => {
     const services = await saveWithFailingScheduler();
     services.scheduler.shouldFail = false;
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.queryByText('Some alerts are not set')).not.toBeOnTheScreen();
     expect(listPendingAlerts(services)).toHaveLength(1);
@@ -204,12 +204,12 @@ describe('a tap on a notification', () => {
       configure: ({ scheduler }) => scheduler.tapNotification('deleted'),
     });
 
-    expect(screen.getByRole('tab', { name: 'Reminders' })).toBeSelected();
+    expect(getTab('Reminders')).toBeSelected();
   });
 
   test('keeps the edits when its reminder is already open', async () => {
     const { scheduler } = await renderReminders({ reminders: [PASSPORT] });
-    await press(/8 days left/);
+    await pressControl(/8 days left/);
     await fillFields({ Title: 'Travel' });
 
     await runAction(() => scheduler.tapNotification('passport'));
@@ -242,9 +242,9 @@ describe('the delivery section in Settings', () => {
     'on Android, %s names the setting and opens the system settings',
     async (rowName, settingName) => {
       const { device } = await openSettings(ANDROID_NOTIFICATION_LIMITS);
-      await press(rowName);
+      await pressControl(rowName);
 
-      await press('Open settings');
+      await pressControl('Open settings');
 
       expect(screen.getByText(settingName)).toBeOnTheScreen();
       expect(device.systemSettingsOpenCount).toBe(1);

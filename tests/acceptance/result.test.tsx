@@ -9,7 +9,7 @@ import {
 } from '../../dev/sampleCalculations';
 import { COLORS } from '../../src/constants/theme';
 import { isolateLeftToRight } from '../../src/domain/bidi';
-import { openTab, press, renderApp } from '../renderApp';
+import { openTab, pressControl, renderApp } from '../renderApp';
 import {
   calculateGratuity,
   readStoredCalculations,
@@ -64,7 +64,7 @@ test('an Arabic working holds only numbers and operators', async () => {
   await renderApp({ scenario: 'premium', language: 'ar' });
   await openTab('المحفوظات');
 
-  await press(/الوظيفة الحالية/);
+  await pressControl(/الوظيفة الحالية/);
 
   expect(screen.getByText(isolateLeftToRight('9,000 ÷ 30 × 21 × 5'))).toBeOnTheScreen();
 });
@@ -72,7 +72,7 @@ test('an Arabic working holds only numbers and operators', async () => {
 test('a gratuity result opens the settlement form with its inputs', async () => {
   await renderSavedResult(createGratuityEstimate({ basicSalary: 7_250 }));
 
-  await press(/^Check your final settlement/);
+  await pressControl(/^Check your final settlement/);
 
   expect(screen.getByRole('heading', { name: 'Final settlement' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Basic monthly salary')).toHaveDisplayValue('7,250');
@@ -104,25 +104,25 @@ describe('a saved result', () => {
   ])('opens its form from Calculate again (case %#)', async (estimate, label, expectedText) => {
     await renderSavedResult(estimate);
 
-    await press('Calculate again');
+    await pressControl('Calculate again');
 
     expect(screen.getByLabelText(label)).toHaveDisplayValue(expectedText);
   });
 
   test('is kept when the deletion is cancelled', async () => {
     const services = await renderSavedResult(createGratuityEstimate());
-    await press('Delete calculation');
+    await pressControl('Delete calculation');
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(readStoredCalculations(services)).toHaveLength(1);
   });
 
   test('returns to the list when it is deleted', async () => {
     await renderSavedResult(createGratuityEstimate());
-    await press('Delete calculation');
+    await pressControl('Delete calculation');
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByText('No saved calculations yet')).toBeOnTheScreen();
   });

@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { createGratuityEstimate } from '../../dev/sampleCalculations';
 import { buyLifetimePlan } from '../reminderActions';
-import { advanceTime, openTab, press, renderApp } from '../renderApp';
+import { advanceTime, openTab, pressControl, renderApp } from '../renderApp';
 import { calculateGratuity, pressTwice, renderSavedResult } from '../resultActions';
 
 test('a saved result is shared as a named PDF', async () => {
   const { files } = await renderSavedResult(createGratuityEstimate());
 
-  await press('Export PDF');
+  await pressControl('Export PDF');
 
   expect(files.sharedFiles).toEqual([
     {
@@ -21,9 +21,9 @@ test('a saved result is shared as a named PDF', async () => {
 test('the PDF is in the current language', async () => {
   const { files } = await renderApp({ scenario: 'premium', language: 'ar' });
   await openTab('المحفوظات');
-  await press(/الوظيفة الحالية/);
+  await pressControl(/الوظيفة الحالية/);
 
-  await press('تصدير PDF');
+  await pressControl('تصدير PDF');
 
   expect(files.sharedFiles[0].content).toContain('<html lang="ar" dir="rtl">');
 });
@@ -32,7 +32,7 @@ test('a free user gets the Paywall and no file', async () => {
   const { files } = await renderApp();
   await calculateGratuity();
 
-  await press('Export PDF');
+  await pressControl('Export PDF');
 
   expect(screen.getByText('Take a clear PDF of your figures to HR')).toBeOnTheScreen();
   expect(files.sharedFiles).toEqual([]);
@@ -41,7 +41,7 @@ test('a free user gets the Paywall and no file', async () => {
 test('the export continues after a purchase, with the disclaimer in the file', async () => {
   const { files } = await renderApp();
   await calculateGratuity();
-  await press('Export PDF');
+  await pressControl('Export PDF');
 
   await buyLifetimePlan();
 
@@ -54,7 +54,7 @@ test('the button is busy until the export finishes', async () => {
   const { files } = await renderSavedResult(createGratuityEstimate());
   files.delayInMilliseconds = 1_000;
 
-  await press('Export PDF');
+  await pressControl('Export PDF');
   expect(screen.getByRole('button', { name: 'Export PDF' })).toBeBusy();
 
   await advanceTime(1_000);
@@ -73,7 +73,7 @@ test('a failed export is shown, and can be tried again', async () => {
   const { files } = await renderSavedResult(createGratuityEstimate());
   files.shouldFail = true;
 
-  await press('Export PDF');
+  await pressControl('Export PDF');
 
   expect(screen.getByText('The PDF could not be created. Try again.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Export PDF' })).toBeEnabled();

@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createLeaveEstimate, createNetEstimate } from '../../dev/sampleCalculations';
 import { buyLifetimePlan } from '../reminderActions';
-import { fillFields, press, renderApp, runAction } from '../renderApp';
+import { fillFields, pressControl, renderApp, runAction } from '../renderApp';
 import {
   calculateGratuity,
   pressTwice,
@@ -14,9 +14,9 @@ import {
 /** Leaves one saved calculation, and the label sheet of a second one open. */
 async function openLabelSheet(estimate, scenario) {
   const services = await renderSavedResult(estimate, scenario);
-  await press('Calculate again');
-  await press('Calculate');
-  await press('Save');
+  await pressControl('Calculate again');
+  await pressControl('Calculate');
+  await pressControl('Save');
   return services;
 }
 
@@ -36,7 +36,7 @@ test('Save stores the result with the time of saving', async () => {
   const savingTime = new Date(2027, 0, 10, 15);
   await runAction(() => services.clock.setTime(savingTime));
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(readStoredCalculations(services)).toMatchObject([
     { label: 'Current job', createdAt: savingTime.toISOString(), result: { total: 49_549.32 } },
@@ -47,7 +47,7 @@ test('the button shows the saved state', async () => {
   await renderApp();
   await calculateGratuity();
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('button', { name: 'Saved' })).toBeDisabled();
 });
@@ -67,7 +67,7 @@ test('a failed write is shown, and Save stays available', async () => {
   await calculateGratuity();
   services.storage.shouldFailWrites = true;
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(/could not store this change/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
@@ -77,7 +77,7 @@ test('acceptance check 6: with one saved calculation, Save opens the Paywall and
   const services = await renderApp({ scenario: 'freeAtLimits' });
   await calculateGratuity({ Label: 'Second job' });
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Mustahaq Premium')).toBeOnTheScreen();
   expect(listStoredLabels(services)).toEqual(['Current job']);
@@ -86,11 +86,11 @@ test('acceptance check 6: with one saved calculation, Save opens the Paywall and
 describe('the label sheet', () => {
   test('starts with the default label', async () => {
     await renderApp();
-    await press(/^Net Salary/);
+    await pressControl(/^Net Salary/);
     await fillFields({ 'Basic monthly salary': '10000' });
-    await press('Calculate');
+    await pressControl('Calculate');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('Net Salary');
   });
@@ -135,9 +135,9 @@ describe('the label sheet', () => {
   test('keeps the typed label when it is closed', async () => {
     await openLabelSheet(createNetEstimate());
     await fillFields({ Label: 'New offer' });
-    await press('Close');
+    await pressControl('Close');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('New offer');
   });

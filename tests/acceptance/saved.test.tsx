@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSampleCalculations } from '../../dev/sampleCalculations';
 import { seedCalculations } from '../../dev/seedRecords';
-import { fillFields, openTab, press, renderApp, restartApp, runAction } from '../renderApp';
+import { fillFields, openTab, pressControl, renderApp, restartApp, runAction } from '../renderApp';
 import { listSavedRows } from '../savedList';
 
 async function openSavedTab(options) {
@@ -26,14 +26,14 @@ test('the empty list says so', async () => {
 
 test('a calculation started from the empty list appears in it after a restart', async () => {
   const services = await openSavedTab();
-  await press('Gratuity');
+  await pressControl('Gratuity');
   await fillFields({
     'Basic monthly salary': '9000',
     'Start date': '01/01/2020',
     'End date': '31/12/2026',
   });
-  await press('Calculate');
-  await press('Save');
+  await pressControl('Calculate');
+  await pressControl('Save');
 
   await restartApp(services);
   await openTab('Saved');
@@ -74,7 +74,7 @@ test('a list of 2,000 calculations opens with eight rows', async () => {
 test('a row opens a result that cannot be saved again', async () => {
   await openSavedTab({ scenario: 'premium' });
 
-  await press(/^Current job/);
+  await pressControl(/^Current job/);
 
   expect(screen.getByRole('button', { name: 'Calculate again' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
@@ -83,7 +83,7 @@ test('a row opens a result that cannot be saved again', async () => {
 test('a calculation deleted with the accessibility action is gone after a restart', async () => {
   const services = await openSavedTab({ scenario: 'freeAtLimits' });
   await requestDeletion(/^Current job/);
-  await press('Delete');
+  await pressControl('Delete');
 
   await restartApp(services);
   await openTab('Saved');
@@ -95,7 +95,7 @@ test('a deletion is confirmed', async () => {
   await openSavedTab({ scenario: 'freeAtLimits' });
   await requestDeletion(/^Current job/);
 
-  await press('Delete');
+  await pressControl('Delete');
 
   expect(screen.getByText('Calculation deleted')).toBeOnTheScreen();
 });
@@ -104,7 +104,7 @@ test('cancelling the confirmation keeps the calculation', async () => {
   await openSavedTab({ scenario: 'freeAtLimits' });
   await requestDeletion(/^Current job/);
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(listSavedRows()).toHaveLength(1);
 });
@@ -113,7 +113,7 @@ test('a failed deletion is reported and keeps the calculation', async () => {
   await openSavedTab({ scenario: 'failedWrites' });
   await requestDeletion(/^Current job/);
 
-  await press('Delete');
+  await pressControl('Delete');
 
   expect(screen.getByText(/could not store this change/)).toBeOnTheScreen();
   expect(listSavedRows()).toHaveLength(5);
@@ -137,7 +137,7 @@ test('a premium user sees no offer to save more', async () => {
 test('the offer to save more opens the Paywall', async () => {
   await openSavedTab({ scenario: 'freeAtLimits' });
 
-  await press('Keep more with Premium');
+  await pressControl('Keep more with Premium');
 
   expect(screen.getByRole('radio', { name: /Lifetime/ })).toBeOnTheScreen();
 });

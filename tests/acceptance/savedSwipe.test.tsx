@@ -3,7 +3,7 @@ import { I18nManager } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { advanceTime, openTab, press, renderApp, runAction } from '../renderApp';
+import { advanceTime, openTab, pressControl, renderApp, runAction } from '../renderApp';
 import { listSavedRows } from '../savedList';
 
 const ENGLISH = { language: 'en', tabName: 'Saved', deleteLabel: 'Delete', openingDistance: -120 };
@@ -52,8 +52,8 @@ describe.each([
     const services = await openSavedTab(layout);
 
     await swipeRow('calculation-1', layout.openingDistance);
-    await press(layout.deleteLabel);
-    await press(layout.deleteLabel);
+    await pressControl(layout.deleteLabel);
+    await pressControl(layout.deleteLabel);
 
     expect(services.storage.entries.has('calculation:calculation-1')).toBe(false);
     expect(listSavedRows()).toHaveLength(4);
@@ -91,9 +91,9 @@ test('swiping a second row closes the first', async () => {
 test('cancelling the confirmation closes the row', async () => {
   await openSavedTab(ENGLISH);
   await swipeRow('calculation-1', -120);
-  await press('Delete');
+  await pressControl('Delete');
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(listDeleteButtons()).toHaveLength(0);
 });
@@ -101,8 +101,8 @@ test('cancelling the confirmation closes the row', async () => {
 test('a list opened in English swipes the other way after a switch to Arabic', async () => {
   await openSavedTab(ENGLISH);
   await openTab('Settings');
-  await press(/^Language/);
-  await press('العربية', 'radio');
+  await pressControl(/^Language/);
+  await pressControl('العربية', 'radio');
   await openTab(ARABIC.tabName);
 
   await swipeRow('calculation-1', ARABIC.openingDistance);

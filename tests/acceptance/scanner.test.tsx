@@ -2,25 +2,25 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 
 import { readStoredReminders, renderReminders } from '../reminderActions';
-import { advanceTime, fillFields, press, runAction } from '../renderApp';
+import { advanceTime, fillFields, pressControl, runAction } from '../renderApp';
 
 const CONFLICTING_TEXT = 'Expiry Date: 02/09/2028\nExpiry Date: 14/11/2029';
 
 async function renderEditor(configure) {
   const services = await renderReminders({ scenario: 'premiumWithoutData', configure });
-  await press('Add reminder');
+  await pressControl('Add reminder');
   return services;
 }
 
 async function renderScanner(configure) {
   const services = await renderEditor(configure);
-  await press('Scan ID');
+  await pressControl('Scan ID');
   return services;
 }
 
 async function scanCard(configure) {
   const services = await renderScanner(configure);
-  await press('Take photo');
+  await pressControl('Take photo');
   return services;
 }
 
@@ -44,12 +44,12 @@ test('acceptance check 11: with camera access denied, Scan ID shows the permissi
   const services = await renderEditor(denyCamera);
   await fillFields({ Title: 'My ID' });
 
-  await press('Scan ID');
+  await pressControl('Scan ID');
   expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
 
-  await press('Type the date');
+  await pressControl('Type the date');
   await fillFields({ 'Expiry date': '02/09/2028' });
-  await press('Save');
+  await pressControl('Save');
   expect(readStoredReminders(services)).toMatchObject([{ title: 'My ID', dueDate: '2028-09-02' }]);
 });
 
@@ -82,7 +82,7 @@ describe('permission', () => {
   test('Open settings opens the system settings', async () => {
     const { device } = await renderScanner(denyCamera);
 
-    await press('Open settings');
+    await pressControl('Open settings');
 
     expect(device.systemSettingsOpenCount).toBe(1);
   });
@@ -110,7 +110,7 @@ describe('framing', () => {
   test('the torch switch lights the torch', async () => {
     const { camera } = await renderScanner();
 
-    await press('Torch', 'switch');
+    await pressControl('Torch', 'switch');
 
     expect(camera.isTorchOn).toBe(true);
     expect(screen.getByRole('switch', { name: 'Torch' })).toBeChecked();
@@ -118,9 +118,9 @@ describe('framing', () => {
 
   test('a reminder opened over the Scanner turns the torch off', async () => {
     const { camera, scheduler } = await renderReminders({ scenario: 'premium' });
-    await press('Add reminder');
-    await press('Scan ID');
-    await press('Torch', 'switch');
+    await pressControl('Add reminder');
+    await pressControl('Scan ID');
+    await pressControl('Torch', 'switch');
 
     await runAction(() => scheduler.tapNotification('passport'));
 
@@ -132,7 +132,7 @@ describe('framing', () => {
     await renderScanner();
     expect(listStyles()).toContain('light');
 
-    await press('Take photo');
+    await pressControl('Take photo');
 
     expect(listStyles()).toEqual(['auto']);
   });
@@ -175,8 +175,8 @@ describe('dates found', () => {
   test('the chosen date returns to the editor', async () => {
     await scanCard(setRecognizedText(CONFLICTING_TEXT));
 
-    await press(/2 September 2028/, 'radio');
-    await press('Use this date');
+    await pressControl(/2 September 2028/, 'radio');
+    await pressControl('Use this date');
 
     expect(screen.getByLabelText('Expiry date')).toHaveDisplayValue('02/09/2028');
   });
@@ -184,12 +184,12 @@ describe('dates found', () => {
   test('the editor’s other fields are intact', async () => {
     const services = await renderEditor();
     await fillFields({ Title: 'Work ID', Person: 'Sara' });
-    await press('90 days', 'checkbox');
+    await pressControl('90 days', 'checkbox');
 
-    await press('Scan ID');
-    await press('Take photo');
-    await press('Use this date');
-    await press('Save');
+    await pressControl('Scan ID');
+    await pressControl('Take photo');
+    await pressControl('Use this date');
+    await pressControl('Save');
 
     expect(readStoredReminders(services)).toMatchObject([
       { title: 'Work ID', person: 'Sara', dueDate: '2028-09-02', offsets: [30, 7, 1, 0] },
@@ -201,12 +201,12 @@ describe('dates found', () => {
       scenario: 'premiumWithoutData',
       reminders: [{ id: 'passport', type: 'passport', title: 'Passport', dueDate: '2027-08-14' }],
     });
-    await press(/Passport/);
+    await pressControl(/Passport/);
 
-    await press('Scan ID');
-    await press('Take photo');
-    await press('Use this date');
-    await press('Save');
+    await pressControl('Scan ID');
+    await pressControl('Take photo');
+    await pressControl('Use this date');
+    await pressControl('Save');
 
     expect(readStoredReminders(services)).toMatchObject([
       { id: 'passport', dueDate: '2028-09-02' },
@@ -216,10 +216,10 @@ describe('dates found', () => {
   test('closing without confirming leaves the typed date', async () => {
     await renderEditor();
     await fillFields({ 'Expiry date': '01/05/2027' });
-    await press('Scan ID');
-    await press('Take photo');
+    await pressControl('Scan ID');
+    await pressControl('Take photo');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByLabelText('Expiry date')).toHaveDisplayValue('01/05/2027');
   });
@@ -237,8 +237,8 @@ describe('failures', () => {
     const { expiryReader } = await scanCard(setRecognizedText(''));
     expiryReader.text = 'Expiry Date: 14/11/2029';
 
-    await press('Scan again');
-    await press('Take photo');
+    await pressControl('Scan again');
+    await pressControl('Take photo');
 
     expect(screen.getByRole('radio', { name: /14 November 2029/ })).toBeChecked();
   });
@@ -254,7 +254,7 @@ describe('failures', () => {
     expect(screen.getByText('The camera did not work')).toBeOnTheScreen();
     camera.shouldFailToStart = false;
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
@@ -282,7 +282,7 @@ describe('privacy', () => {
     const { expiryReader, files } = await scanCard(delayRecognizer);
     expect(files.cachedUris.size).toBe(1);
 
-    await press('Close');
+    await pressControl('Close');
     await advanceTime(expiryReader.delayInMilliseconds);
 
     expect([...files.cachedUris]).toEqual([]);
@@ -299,8 +299,8 @@ describe('privacy', () => {
   test('only the confirmed date is stored', async () => {
     const { storage } = await scanCard();
 
-    await press('Use this date');
-    await press('Save');
+    await pressControl('Use this date');
+    await pressControl('Save');
 
     const storedText = [...storage.entries.values()].join();
     expect(storedText).toContain('2028-09-02');

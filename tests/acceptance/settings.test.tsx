@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { I18nManager, StyleSheet } from 'react-native';
 
-import { fillFields, openTab, press, renderApp, restartApp, runAction } from '../renderApp';
+import {
+  fillFields,
+  getTab,
+  openTab,
+  pressControl,
+  renderApp,
+  restartApp,
+  runAction,
+} from '../renderApp';
 
 async function openSettings(options) {
   const services = await renderApp(options);
@@ -10,13 +18,13 @@ async function openSettings(options) {
 }
 
 async function switchToArabic() {
-  await press(/^Language/);
-  await press('العربية', 'radio');
+  await pressControl(/^Language/);
+  await pressControl('العربية', 'radio');
 }
 
 async function deleteAllData() {
-  await press('Delete all data');
-  await press('Delete everything');
+  await pressControl('Delete all data');
+  await pressControl('Delete everything');
 }
 
 /** The direction that `element` inherits from its nearest ancestor that sets one. */
@@ -41,7 +49,7 @@ describe('language', () => {
 
     await switchToArabic();
 
-    expect(getLayoutDirection(screen.getByRole('tab', { name: 'الإعدادات' }))).toBe('rtl');
+    expect(getLayoutDirection(getTab('الإعدادات'))).toBe('rtl');
   });
 
   test('acceptance check 10: switching to Arabic changes all labels to Arabic', async () => {
@@ -63,7 +71,7 @@ describe('language', () => {
 
     await renderApp({ language });
 
-    expect(getLayoutDirection(screen.getByRole('tab', { name: tabName }))).toBe(expected);
+    expect(getLayoutDirection(getTab(tabName))).toBe(expected);
   });
 
   test('the switch stays on the same screen', async () => {
@@ -71,7 +79,7 @@ describe('language', () => {
 
     await switchToArabic();
 
-    expect(screen.getByRole('tab', { name: 'الإعدادات' })).toBeSelected();
+    expect(getTab('الإعدادات')).toBeSelected();
   });
 
   test('the switch stores the native direction for the next launch', async () => {
@@ -88,7 +96,7 @@ describe('language', () => {
 
     await restartApp(services);
 
-    expect(screen.getByRole('tab', { name: 'احسب' })).toBeOnTheScreen();
+    expect(getTab('احسب')).toBeOnTheScreen();
   });
 
   test('a failed write keeps the language and says so', async () => {
@@ -103,17 +111,17 @@ describe('language', () => {
 describe('default pension rate', () => {
   test('a new rate is shown in its row', async () => {
     await openSettings();
-    await press(/^Default pension rate/);
+    await pressControl(/^Default pension rate/);
 
     await fillFields({ 'Your share': '٥' });
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('button', { name: 'Default pension rate' })).toHaveTextContent(/\b5%/);
   });
 
   test('a rate above 100 is refused with the limit', async () => {
     await openSettings();
-    await press(/^Default pension rate/);
+    await pressControl(/^Default pension rate/);
 
     await fillFields({ 'Your share': '101' });
 
@@ -129,8 +137,8 @@ describe('tracking', () => {
   test('without a system prompt, the choice is changed in the app', async () => {
     await openSettings(setSystemPrompt(false));
 
-    await press(/^Ad tracking/);
-    await press('Allow tracking', 'radio');
+    await pressControl(/^Ad tracking/);
+    await pressControl('Allow tracking', 'radio');
 
     expect(screen.getByText('Allowed')).toBeOnTheScreen();
   });
@@ -138,8 +146,8 @@ describe('tracking', () => {
   test('with a system prompt, the choice is changed in system settings', async () => {
     const services = await openSettings(setSystemPrompt(true));
 
-    await press(/^Ad tracking/);
-    await press('Open settings');
+    await pressControl(/^Ad tracking/);
+    await pressControl('Open settings');
 
     expect(services.device.systemSettingsOpenCount).toBe(1);
   });
@@ -157,8 +165,8 @@ describe('tracking', () => {
 test('Sources links to the labour ministry', async () => {
   const services = await openSettings();
 
-  await press('Sources');
-  await press(/^Labour ministry/, 'link');
+  await pressControl('Sources');
+  await pressControl(/^Labour ministry/, 'link');
 
   expect(services.device.openedUrls).toEqual(['https://mohre.gov.ae']);
 });
@@ -212,8 +220,8 @@ describe('Delete all data', () => {
     const { storage } = await openSettings({ scenario: 'premium' });
     const expectedKeys = [...storage.entries.keys()];
 
-    await press('Delete all data');
-    await press('Cancel');
+    await pressControl('Delete all data');
+    await pressControl('Cancel');
 
     expect([...storage.entries.keys()]).toEqual(expectedKeys);
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createSettlementEstimate } from '../../dev/sampleCalculations';
 import {
-  calculate,
+  submitCalculation,
   getCalculateButton,
   getMainFigure,
   openForm,
@@ -10,7 +10,7 @@ import {
   reopenSavedEstimate,
   SAMPLE_JOB,
 } from '../formActions';
-import { fillFields, press, renderApp } from '../renderApp';
+import { fillFields, pressControl, renderApp } from '../renderApp';
 
 /** Its gratuity is 49,549.32, and its gross salary is 400 a day. */
 const ENDED_JOB = { ...SAMPLE_JOB, housing: 3_000, endDate: '2026-12-31' };
@@ -25,7 +25,7 @@ test('gratuity, unused leave and unpaid salary add up to 58,549.32, due in 14 da
   await renderApp();
   await openForm('settlement');
 
-  await calculate({
+  await submitCalculation({
     'Basic monthly salary': '9000',
     'Monthly allowances': '3000',
     'Start date': '01/01/2020',
@@ -54,8 +54,8 @@ test.each([
   await openSettlementForm();
   await fillFields({ [NOTICE_DAYS]: '10' });
 
-  await press(answer, 'radio');
-  await calculate();
+  await pressControl(answer, 'radio');
+  await submitCalculation();
 
   expect(getMainFigure()).toBe(expectedFigure);
 });
@@ -72,10 +72,10 @@ test('clearing the notice days withdraws the question', async () => {
 
 test('additions raise the total and deductions lower it', async () => {
   await openSettlementForm();
-  await press('Add a payment');
-  await press('Add a deduction');
+  await pressControl('Add a payment');
+  await pressControl('Add a deduction');
 
-  await calculate({ 'Amount of addition 1': '1800', 'Amount of deduction 1': '300' });
+  await submitCalculation({ 'Amount of addition 1': '1800', 'Amount of deduction 1': '300' });
 
   expect(getMainFigure()).toBe('51,049.32');
 });
@@ -83,9 +83,9 @@ test('additions raise the total and deductions lower it', async () => {
 test('a gratuity result opens the form with its inputs and the remembered allowances', async () => {
   await renderWithRememberedInputs({ ...SAMPLE_JOB, housing: 2_000, transport: 1_000 });
   await openForm('gratuity');
-  await calculate({ 'End date': '31/03/2027' });
+  await submitCalculation({ 'End date': '31/03/2027' });
 
-  await press(/^Check your final settlement/);
+  await pressControl(/^Check your final settlement/);
 
   expect(screen.getByLabelText('End date')).toHaveDisplayValue('31/03/2027');
   expect(screen.getByLabelText('Monthly allowances')).toHaveDisplayValue('3,000');
@@ -101,7 +101,7 @@ test('Calculate again repeats the result', async () => {
     }),
   );
 
-  await calculate();
+  await submitCalculation();
 
   expect(getMainFigure()).toBe('56,049.32');
 });

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, openTab, press, renderApp, runAction } from '../renderApp';
+import { fillFields, openTab, pressControl, renderApp, runAction } from '../renderApp';
 import { listSavedRows } from '../savedList';
 
 async function saveGratuityWithFailingStorage() {
   const services = await renderApp();
   await openTab('Saved');
-  await press('Gratuity');
+  await pressControl('Gratuity');
   await fillFields({ 'Basic monthly salary': '9000', 'Start date': '01/01/2020' });
-  await press('Calculate');
+  await pressControl('Calculate');
   services.storage.shouldFailWrites = true;
-  await press('Save');
+  await pressControl('Save');
   return services;
 }
 
@@ -45,7 +45,7 @@ test('while reads fail, nothing is written, scheduled or cancelled', async () =>
     },
   });
 
-  await press('Try again');
+  await pressControl('Try again');
   await runAction(services.device.enterForeground);
   await runAction(() => services.billing.emitOwnershipChange(null));
 
@@ -56,7 +56,7 @@ test('a successful retry opens every record and schedules the reminders', async 
   const services = await renderApp({ scenario: 'failedReads' });
   services.storage.shouldFailReads = false;
 
-  await press('Try again');
+  await pressControl('Try again');
   await openTab('Saved');
 
   expect(listSavedRows()).toHaveLength(5);
@@ -74,7 +74,7 @@ test('a failed save can be repeated from the same result', async () => {
   const services = await saveGratuityWithFailingStorage();
   services.storage.shouldFailWrites = false;
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(listCalculationKeys(services)).toHaveLength(1);
 });

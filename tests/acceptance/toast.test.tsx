@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderReminders } from '../reminderActions';
-import { press } from '../renderApp';
+import { pressControl } from '../renderApp';
 
 const PASSPORT = { id: 'passport', type: 'passport', title: 'Own passport', dueDate: '2030-05-01' };
 
 test('a touch dismisses the toast', async () => {
   await renderReminders({ reminders: [PASSPORT] });
-  await press(/Own passport/);
-  await press('Save');
+  await pressControl(/Own passport/);
+  await pressControl('Save');
 
-  await press('Reminder saved', 'alert');
+  await pressControl('Reminder saved', 'alert');
 
   expect(screen.queryByText('Reminder saved')).not.toBeOnTheScreen();
 });

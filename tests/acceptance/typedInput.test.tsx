@@ -7,7 +7,7 @@ import {
   renderWithRememberedInputs,
   SAMPLE_JOB,
 } from '../formActions';
-import { fillFields, press, runAction, typeText } from '../renderApp';
+import { fillFields, pressControl, runAction, typeText } from '../renderApp';
 
 const SALARY = 'Basic monthly salary';
 const START_DATE = 'Start date';
@@ -109,9 +109,9 @@ test('deleting the last digit of 9,000 leaves 900', async () => {
 test('the date picker replaces an invalid date', async () => {
   await fillFields({ [START_DATE]: '31/04/2022' });
 
-  await press('Pick from the calendar: Start date');
-  await press('Select date');
-  if (Platform.OS === 'ios') await press('Done');
+  await pressControl('Pick from the calendar: Start date');
+  await pressControl('Select date');
+  if (Platform.OS === 'ios') await pressControl('Done');
 
   expect(screen.getByLabelText(START_DATE)).toHaveDisplayValue('15/03/2021');
   expect(getCalculateButton()).toBeEnabled();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getGratuityCard } from '../formActions';
 import { readFixture } from '../readFixture';
-import { openTab, press, renderApp } from '../renderApp';
+import { openTab, pressControl, renderApp } from '../renderApp';
 import { listSavedRows } from '../savedList';
 
 const STORED_ENTRIES = Object.entries(JSON.parse(readFixture('version1/storage.json'))).map(
@@ -26,10 +26,10 @@ async function restoreBackupFile() {
   const services = await renderApp({ scenario: 'premiumWithoutData' });
   services.files.textToPick = readFixture('version1/backup.json');
   await openTab('Settings');
-  await press('Backup and restore');
-  await press('Restore from a file');
-  await press('Restore data');
-  await press('Back');
+  await pressControl('Backup and restore');
+  await pressControl('Restore from a file');
+  await pressControl('Restore data');
+  await pressControl('Back');
 }
 
 describe.each([
@@ -92,7 +92,7 @@ test.each([
   await launchOnStoredRecords();
   await openTab('Saved');
 
-  await press(new RegExp(`^${label}`));
+  await pressControl(new RegExp(`^${label}`));
 
   expect(screen.getByRole('button', { name: 'Calculate again' })).toBeOnTheScreen();
   expect(screen.queryAllByText(expectedText)).not.toHaveLength(0);

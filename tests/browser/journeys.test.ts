@@ -45,20 +45,22 @@ test.each([
 ])(
   'in %s, a new user saves a gratuity that is there after a restart',
   async (language, salary, startDate, endDate) => {
-    const { page, press, fill, findControl, waitForText, t } = await openApp({ language });
-    await press(t('common.continue'));
-    await press(t('onboarding.disclaimer.accept'));
-    await press(t('onboarding.tracking.deny'));
-    await press(t('calculationTypes.gratuity'));
-    await fill(t('forms.basicSalary'), salary);
-    await fill(t('forms.startDate'), startDate);
-    await fill(t('forms.endDate'), endDate);
-    await press(t('forms.calculate'));
-    await press(t('common.save'));
+    const { page, pressControl, fillField, findControl, waitForText, t } = await openApp({
+      language,
+    });
+    await pressControl(t('common.continue'));
+    await pressControl(t('onboarding.disclaimer.accept'));
+    await pressControl(t('onboarding.tracking.deny'));
+    await pressControl(t('calculationTypes.gratuity'));
+    await fillField(t('forms.basicSalary'), salary);
+    await fillField(t('forms.startDate'), startDate);
+    await fillField(t('forms.endDate'), endDate);
+    await pressControl(t('forms.calculate'));
+    await pressControl(t('common.save'));
     await waitForText(t('results.savedConfirmation'));
 
     await page.reload();
-    await press(t('tabs.Saved'), 'tab');
+    await pressControl(t('tabs.Saved'), 'tab');
 
     expect(await (await findControl(t('calculationTypes.gratuity'))).innerText()).toContain(
       '49,549.32',
@@ -67,11 +69,11 @@ test.each([
 );
 
 test('switching to Arabic puts the first tab on the right', async () => {
-  const { press } = await openApp({ scenario: 'free' });
-  await press('Settings', 'tab');
-  await press('Language');
+  const { pressControl } = await openApp({ scenario: 'free' });
+  await pressControl('Settings', 'tab');
+  await pressControl('Language');
 
-  await press('العربية', 'radio');
+  await pressControl('العربية', 'radio');
   await app.page.getByRole('dialog').waitFor({ state: 'detached' });
 
   expect(await getHorizontalPosition('احسب', 'tab')).toBeGreaterThan(
@@ -80,9 +82,9 @@ test('switching to Arabic puts the first tab on the right', async () => {
 });
 
 test('dragging the chart to the start shows a gratuity of 0', async () => {
-  const { page, press, findControl } = await openApp({ scenario: 'premium' });
-  await press('Saved', 'tab');
-  await press('Current job');
+  const { page, pressControl, findControl } = await openApp({ scenario: 'premium' });
+  await pressControl('Saved', 'tab');
+  await pressControl('Current job');
   const chart = await findControl('Leaving date', 'slider');
 
   await dragHorizontally(chart, -150);
@@ -92,11 +94,11 @@ test('dragging the chart to the start shows a gratuity of 0', async () => {
 });
 
 test('a free user at the reminder limit buys Premium and continues to the editor', async () => {
-  const { press, findControl } = await openApp({ scenario: 'freeAtLimits' });
-  await press('Reminders', 'tab');
-  await press('Add reminder');
+  const { pressControl, findControl } = await openApp({ scenario: 'freeAtLimits' });
+  await pressControl('Reminders', 'tab');
+  await pressControl('Add reminder');
 
-  await press('Buy for');
+  await pressControl('Buy for');
 
   expect(await (await findControl('Scan ID')).isVisible()).toBe(true);
 });
@@ -104,13 +106,13 @@ test('a free user at the reminder limit buys Premium and continues to the editor
 test.each(['Calculate', 'Reminders', 'Saved', 'Settings'])(
   'the %s tab passes the accessibility audit in Arabic at 200%% text',
   async (tabName) => {
-    const { page, press, t } = await openApp({
+    const { page, pressControl, t } = await openApp({
       scenario: 'extremeValues',
       language: 'ar',
       deviceName: 'small',
     });
 
-    await press(t(`tabs.${tabName}`), 'tab');
+    await pressControl(t(`tabs.${tabName}`), 'tab');
 
     expect(await auditPage(page)).toEqual([]);
   },

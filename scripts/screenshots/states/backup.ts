@@ -23,9 +23,9 @@ function createBackupText(changes: Partial<UserData> = {}): string {
   return serializeBackup(backup, '');
 }
 
-async function openBackup({ press, t }: PreviewPage): Promise<void> {
-  await press(t('tabs.Settings'), 'tab');
-  await press(t('backup.title'));
+async function openBackup({ pressControl, t }: PreviewPage): Promise<void> {
+  await pressControl(t('tabs.Settings'), 'tab');
+  await pressControl(t('backup.title'));
 }
 
 function createFileState(name: string, scenario: ScenarioName, text: string): ScreenState {

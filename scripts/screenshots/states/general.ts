@@ -1,9 +1,9 @@
 import type { PreviewPage } from '../../browser/previewPage';
 import type { ScreenState } from '../screenState';
 
-async function openTrackingStep({ press, t }: PreviewPage): Promise<void> {
-  await press(t('common.continue'));
-  await press(t('onboarding.disclaimer.accept'));
+async function openTrackingStep({ pressControl, t }: PreviewPage): Promise<void> {
+  await pressControl(t('common.continue'));
+  await pressControl(t('onboarding.disclaimer.accept'));
 }
 
 function createSettingsState(name: string, getRowName: (app: PreviewPage) => string): ScreenState {
@@ -11,8 +11,8 @@ function createSettingsState(name: string, getRowName: (app: PreviewPage) => str
     name: `settings-${name}`,
     scenario: 'free',
     async navigate(app) {
-      await app.press(app.t('tabs.Settings'), 'tab');
-      await app.press(getRowName(app));
+      await app.pressControl(app.t('tabs.Settings'), 'tab');
+      await app.pressControl(getRowName(app));
     },
   };
 }
@@ -34,7 +34,7 @@ export const GENERAL_STATES: ScreenState[] = [
   {
     name: 'onboarding-disclaimer',
     scenario: 'freshInstall',
-    navigate: ({ press, t }) => press(t('common.continue')),
+    navigate: ({ pressControl, t }) => pressControl(t('common.continue')),
   },
   {
     name: 'onboarding-tracking-ios',

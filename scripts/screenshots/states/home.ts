@@ -8,20 +8,20 @@ export const HOME_STATES: ScreenState[] = [
   {
     name: 'home-hidden',
     scenario: 'premium',
-    navigate: ({ press, t }) => press(t('home.hideAmounts')),
+    navigate: ({ pressControl, t }) => pressControl(t('home.hideAmounts')),
   },
   { name: 'home-not-started', scenario: 'premium', today: '2019-12-10' },
   { name: 'home-under-one-year', scenario: 'premium', today: '2020-08-20' },
   {
     name: 'home-ended',
     scenario: 'premium',
-    async navigate({ fill, press, t }) {
-      await press(t('calculationTypes.gratuity'));
-      await fill(t('forms.endDate'), '31/12/2026');
-      await fill(t('forms.unpaidLeaveDays'), '12');
-      await press(t('forms.calculate'));
-      await press(t('common.back'));
-      await press(t('common.back'));
+    async navigate({ fillField, pressControl, t }) {
+      await pressControl(t('calculationTypes.gratuity'));
+      await fillField(t('forms.endDate'), '31/12/2026');
+      await fillField(t('forms.unpaidLeaveDays'), '12');
+      await pressControl(t('forms.calculate'));
+      await pressControl(t('common.back'));
+      await pressControl(t('common.back'));
     },
   },
   { name: 'home-capped-extreme', scenario: 'extremeValues' },

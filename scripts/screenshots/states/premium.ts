@@ -5,18 +5,18 @@ import type { ScreenState } from '../screenState';
 
 type ChangeFakes = (fakes: FakeServices) => void;
 
-async function openSettings({ press, t }: PreviewPage): Promise<void> {
-  await press(t('tabs.Settings'), 'tab');
+async function openSettings({ pressControl, t }: PreviewPage): Promise<void> {
+  await pressControl(t('tabs.Settings'), 'tab');
 }
 
 async function openPrivacyPolicy(app: PreviewPage): Promise<void> {
   await openSettings(app);
-  await app.press(app.t('privacy.title'));
+  await app.pressControl(app.t('privacy.title'));
 }
 
 async function openPaywall(app: PreviewPage): Promise<void> {
   await openSettings(app);
-  await app.press(app.t('premium.status.seePlans'));
+  await app.pressControl(app.t('premium.status.seePlans'));
 }
 
 function delayStore({ billing }: FakeServices): void {
@@ -45,7 +45,7 @@ function createRequestState(
       await openPaywall(app);
       await app.findControl(getBuyLabel(app));
       await app.changeFakes(changeFakes);
-      await app.press(getButtonLabel(app));
+      await app.pressControl(getButtonLabel(app));
     },
   };
 }
@@ -60,9 +60,9 @@ const PAYWALL_STATES: ScreenState[] = [
   {
     name: 'paywall-plans',
     scenario: 'freeAtLimits',
-    async navigate({ press, t }) {
-      await press(t('tabs.Reminders'), 'tab');
-      await press(t('reminders.add'));
+    async navigate({ pressControl, t }) {
+      await pressControl(t('tabs.Reminders'), 'tab');
+      await pressControl(t('reminders.add'));
     },
   },
   {
@@ -70,7 +70,7 @@ const PAYWALL_STATES: ScreenState[] = [
     scenario: 'free',
     async navigate(app) {
       await openPaywall(app);
-      await app.press(app.t('premium.plans.lifetime.name'), 'radio');
+      await app.pressControl(app.t('premium.plans.lifetime.name'), 'radio');
     },
   },
   createRequestState('buying', getBuyLabel, delayStore),
@@ -111,7 +111,7 @@ const SETTINGS_STATES: ScreenState[] = [
     scenario: 'free',
     async navigate(app) {
       await openSettings(app);
-      await app.press(app.t('premium.status.restore'));
+      await app.pressControl(app.t('premium.status.restore'));
     },
   },
   { name: 'privacy-policy', scenario: 'free', navigate: openPrivacyPolicy },

@@ -11,7 +11,7 @@ function createState(name: string, options: StateOptions, ...steps: Step[]): Scr
     name,
     ...options,
     async navigate(app) {
-      await app.press(app.t('tabs.Reminders'), 'tab');
+      await app.pressControl(app.t('tabs.Reminders'), 'tab');
       for (const step of steps) await step(app);
     },
   };
@@ -19,11 +19,11 @@ function createState(name: string, options: StateOptions, ...steps: Step[]): Scr
 
 /** Presses a quick-add chip, or the row of a reminder that has its default title. */
 function pressType(type: ReminderType): Step {
-  return ({ press, t }) => press(t(`reminders.types.${type}`));
+  return ({ pressControl, t }) => pressControl(t(`reminders.types.${type}`));
 }
 
 function fillExpiryDate(text: string): Step {
-  return ({ fill, t }) => fill(t('reminders.editor.expiryDate'), text);
+  return ({ fillField, t }) => fillField(t('reminders.editor.expiryDate'), text);
 }
 
 function selectOption(getLabel: (app: PreviewPage) => string, index: number): Step {
@@ -33,23 +33,23 @@ function selectOption(getLabel: (app: PreviewPage) => string, index: number): St
   };
 }
 
-const pressAdd: Step = ({ press, t }) => press(t('reminders.add'));
-const pressSave: Step = ({ press, t }) => press(t('common.save'));
-const pressDelete: Step = ({ press, t }) => press(t('reminders.deletion.action'));
-const openOverdueExtreme: Step = ({ press }) => press('1,000');
+const pressAdd: Step = ({ pressControl, t }) => pressControl(t('reminders.add'));
+const pressSave: Step = ({ pressControl, t }) => pressControl(t('common.save'));
+const pressDelete: Step = ({ pressControl, t }) => pressControl(t('reminders.deletion.action'));
+const openOverdueExtreme: Step = ({ pressControl }) => pressControl('1,000');
 
-const renewForTwoYears: Step = async ({ press, t }) => {
-  await press(t('reminders.renewal.action'));
-  await press(t('units.yearCount', { count: 2 }), 'radio');
+const renewForTwoYears: Step = async ({ pressControl, t }) => {
+  await pressControl(t('reminders.renewal.action'));
+  await pressControl(t('units.yearCount', { count: 2 }), 'radio');
 };
 
 function createDeliveryState(name: string, topic: 'hibernation' | 'exactAlarms'): ScreenState {
   return {
     name: `reminder-delivery-${name}`,
     scenario: 'free',
-    async navigate({ press, t }) {
-      await press(t('tabs.Settings'), 'tab');
-      await press(t(`reminders.delivery.${topic}.title`));
+    async navigate({ pressControl, t }) {
+      await pressControl(t('tabs.Settings'), 'tab');
+      await pressControl(t(`reminders.delivery.${topic}.title`));
     },
   };
 }
@@ -77,8 +77,8 @@ export const REMINDER_STATES: ScreenState[] = [
   }),
   createState('reminders-unreadable', { scenario: 'unreadableRecords' }),
   createState('reminders-family', { scenario: 'family' }),
-  createState('reminders-family-filtered', { scenario: 'family' }, ({ press, language }) =>
-    press(language === 'en' ? 'Sara' : 'سارة', 'radio'),
+  createState('reminders-family-filtered', { scenario: 'family' }, ({ pressControl, language }) =>
+    pressControl(language === 'en' ? 'Sara' : 'سارة', 'radio'),
   ),
   createState('reminders-extreme', { scenario: 'extremeValues' }),
 
@@ -100,8 +100,8 @@ export const REMINDER_STATES: ScreenState[] = [
     'reminder-editor-invalid',
     { scenario: 'free' },
     pressType('salary'),
-    ({ press, t }) => press(t('reminders.editor.onTheDay'), 'checkbox'),
-    ({ fill, t }) => fill(t('reminders.editor.title'), t('reminders.list.emptyMessage')),
+    ({ pressControl, t }) => pressControl(t('reminders.editor.onTheDay'), 'checkbox'),
+    ({ fillField, t }) => fillField(t('reminders.editor.title'), t('reminders.list.emptyMessage')),
   ),
   createState(
     'reminder-editor-custom',
@@ -128,7 +128,7 @@ export const REMINDER_STATES: ScreenState[] = [
     { scenario: 'free' },
     pressAdd,
     fillExpiryDate('29012027'),
-    ({ press, t }) => press(t('common.close')),
+    ({ pressControl, t }) => pressControl(t('common.close')),
   ),
   createState(
     'reminder-editor-residency-add',
@@ -154,9 +154,9 @@ export const REMINDER_STATES: ScreenState[] = [
     ({ changeFakes }) => changeFakes((fakes) => fakes.scheduler.tapNotification('passport')),
     ({ waitForText, t }) => waitForText(t('reminders.editor.expiryDate')),
     pressDelete,
-    ({ press, t }) => press(t('common.delete')),
+    ({ pressControl, t }) => pressControl(t('common.delete')),
     ({ waitForText, t }) => waitForText(t('reminders.editor.dayOfMonth')),
-    ({ press, t }) => press(t('common.close')),
+    ({ pressControl, t }) => pressControl(t('common.close')),
   ),
 
   createDeliveryState('hibernation', 'hibernation'),

@@ -15,36 +15,36 @@ const SAVED_LABELS = {
 const EXTREME_TYPES = ['gratuity', 'net', 'leave', 'settlement'];
 
 function calculateGratuity(salary = '9000', startDate = '01/01/2020'): Step {
-  return async ({ press, fill, waitForText, t }) => {
-    await press(t('calculationTypes.gratuity'));
-    await fill(t('forms.basicSalary'), salary);
-    await fill(t('forms.startDate'), startDate);
-    await fill(t('forms.endDate'), '31/12/2026');
-    await press(t('forms.calculate'));
+  return async ({ pressControl, fillField, waitForText, t }) => {
+    await pressControl(t('calculationTypes.gratuity'));
+    await fillField(t('forms.basicSalary'), salary);
+    await fillField(t('forms.startDate'), startDate);
+    await fillField(t('forms.endDate'), '31/12/2026');
+    await pressControl(t('forms.calculate'));
     await waitForText(t('results.captions.gratuity'));
   };
 }
 
 function openSaved(name: keyof typeof SAVED_LABELS): Step {
-  return async ({ press, t, language }) => {
-    await press(t('tabs.Saved'), 'tab');
-    await press(SAVED_LABELS[name][language]);
+  return async ({ pressControl, t, language }) => {
+    await pressControl(t('tabs.Saved'), 'tab');
+    await pressControl(SAVED_LABELS[name][language]);
   };
 }
 
 function openExtreme(index: number): Step {
-  return async ({ press, page, t, language }) => {
-    await press(t('tabs.Saved'), 'tab');
+  return async ({ pressControl, page, t, language }) => {
+    await pressControl(t('tabs.Saved'), 'tab');
     await page.getByRole('button', { name: LONGEST_NAMES[language] }).nth(index).click();
   };
 }
 
 function pressButton(getName: (t: PreviewPage['t']) => string): Step {
-  return ({ press, t }) => press(getName(t));
+  return ({ pressControl, t }) => pressControl(getName(t));
 }
 
 function fillGratuity(amount: string): Step {
-  return ({ fill, t }) => fill(t('calculationTypes.gratuity'), amount);
+  return ({ fillField, t }) => fillField(t('calculationTypes.gratuity'), amount);
 }
 
 function scrollTo(getText: (t: PreviewPage['t']) => string): Step {
@@ -62,14 +62,14 @@ const openEditor = pressButton((t) => t('results.comparison.open'));
 const compare = pressButton((t) => t('results.comparison.submit'));
 const scrollToComparison = scrollTo((t) => t('results.comparison.title'));
 
-const fillSettlementLines: Step = async ({ fill, t }) => {
-  await fill(t('results.settlement.leaveEncashment'), '3000');
-  await fill(t('results.settlement.unpaidSalary'), '6200');
-  await fill(t('results.settlement.total'), '58070.56');
+const fillSettlementLines: Step = async ({ fillField, t }) => {
+  await fillField(t('results.settlement.leaveEncashment'), '3000');
+  await fillField(t('results.settlement.unpaidSalary'), '6200');
+  await fillField(t('results.settlement.total'), '58070.56');
 };
 
-const raiseDeduction: Step = ({ fill, t }) =>
-  fill(t('forms.lineItems.deductions.amount', { number: 1 }), '16000');
+const raiseDeduction: Step = ({ fillField, t }) =>
+  fillField(t('forms.lineItems.deductions.amount', { number: 1 }), '16000');
 
 function createState(name: string, steps: Step[], options: Partial<ScreenState> = {}): ScreenState {
   return {

@@ -4,8 +4,8 @@ import type { ScreenState } from '../screenState';
 
 const SWIPE_DISTANCE = 150;
 
-async function openSavedTab({ press, t }: PreviewPage): Promise<void> {
-  await press(t('tabs.Saved'), 'tab');
+async function openSavedTab({ pressControl, t }: PreviewPage): Promise<void> {
+  await pressControl(t('tabs.Saved'), 'tab');
 }
 
 async function swipeNetSalaryRow(app: PreviewPage): Promise<void> {
@@ -38,7 +38,7 @@ export const SAVED_STATES: ScreenState[] = [
     scenario: 'premium',
     async navigate(app) {
       await swipeNetSalaryRow(app);
-      await app.press(app.t('common.delete'));
+      await app.pressControl(app.t('common.delete'));
     },
   },
 ];

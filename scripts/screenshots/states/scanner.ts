@@ -1,15 +1,15 @@
 import type { PreviewPage } from '../../browser/previewPage';
 import type { ScreenState } from '../screenState';
 
-async function openScanner({ press, t }: PreviewPage): Promise<void> {
-  await press(t('tabs.Reminders'), 'tab');
-  await press(t('reminders.add'));
-  await press(t('reminders.scanId'));
+async function openScanner({ pressControl, t }: PreviewPage): Promise<void> {
+  await pressControl(t('tabs.Reminders'), 'tab');
+  await pressControl(t('reminders.add'));
+  await pressControl(t('reminders.scanId'));
 }
 
 async function takePhoto(app: PreviewPage): Promise<void> {
   await openScanner(app);
-  await app.press(app.t('scanner.takePhoto'));
+  await app.pressControl(app.t('scanner.takePhoto'));
 }
 
 function createScannerState(
@@ -30,7 +30,7 @@ export const SCANNER_STATES: ScreenState[] = [
   createScannerState('framing', openScanner),
   createScannerState('torch', async (app) => {
     await openScanner(app);
-    await app.press(app.t('scanner.torch'), 'switch');
+    await app.pressControl(app.t('scanner.torch'), 'switch');
   }),
   createScannerState('reading', takePhoto, ({ expiryReader }) => {
     expiryReader.delayInMilliseconds = 600_000;

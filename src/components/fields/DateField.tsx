@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { normalizeDigits } from '../../domain/digits';
-import { getValueOrNull } from '../../domain/fieldSchemas';
 import { formatLongDate, formatNumericDate } from '../../domain/formatDate';
 import { parseDate } from '../../domain/parseDate';
+import { getValueOrNull } from '../../domain/parseResult';
 import { useToday } from '../../hooks/storeSelectors';
 import { useLanguage } from '../../hooks/useLanguage';
 import { IconButton } from '../IconButton';

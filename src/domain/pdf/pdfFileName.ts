@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Calculation } from '../calculation';
 import { toCalendarDate } from '../calendarDate';
-import { normalizeName } from '../fieldSchemas';
+import { normalizeName } from '../fieldText';
 
 // Marks are kept because scripts such as Devanagari write their vowels with them.
 const UNSAFE_CHARACTERS = /[^\p{L}\p{M}\p{Nd} -]/gu;

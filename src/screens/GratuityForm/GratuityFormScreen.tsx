@@ -12,7 +12,7 @@ import {
   toRememberedEmploymentValues,
   type EmploymentValues,
 } from '../../domain/employmentSchema';
-import { normalizeName } from '../../domain/fieldSchemas';
+import { normalizeName } from '../../domain/fieldText';
 import { calculateGratuity } from '../../domain/gratuity';
 import { toRememberedEmployment } from '../../domain/rememberedInputs';
 import { useFormDefaults } from '../../hooks/useFormDefaults';

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DisclaimerCard } from '../../components/DisclaimerCard';
 import { Text } from '../../components/Text';
-import { useTheme } from '../../hooks/useTheme';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import type { RootScreenProps } from '../../navigation/routes';
 import { OnboardingStep } from './OnboardingStep';
@@ -13,7 +12,6 @@ export function OnboardingDisclaimerScreen({
   navigation,
 }: RootScreenProps<'OnboardingDisclaimer'>): ReactElement {
   const { t } = useTranslation();
-  const { tw } = useTheme();
   const updateSettings = useUpdateSettings();
 
   async function acceptDisclaimer(): Promise<void> {
@@ -26,7 +24,7 @@ export function OnboardingDisclaimerScreen({
       stepNumber={2}
       actions={<Button label={t('onboarding.disclaimer.accept')} onPress={acceptDisclaimer} />}
     >
-      <Text role="heading" variant="title" style={tw`mb-2`}>
+      <Text role="heading" variant="title">
         {t('onboarding.disclaimer.title')}
       </Text>
       <DisclaimerCard />

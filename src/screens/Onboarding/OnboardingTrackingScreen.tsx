@@ -10,7 +10,6 @@ import { Explanation } from '../../components/Explanation';
 import { Text } from '../../components/Text';
 import type { TrackingStatus } from '../../domain/settings';
 import { useServices } from '../../hooks/useServices';
-import { useTheme } from '../../hooks/useTheme';
 import { useTrackingPrompt } from '../../hooks/useTrackingPrompt';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { OnboardingStep } from './OnboardingStep';
@@ -23,7 +22,6 @@ const TOPICS = [
 
 export function OnboardingTrackingScreen(): ReactElement {
   const { t } = useTranslation();
-  const { tw } = useTheme();
   const { tracking } = useServices();
   const showTrackingPrompt = useTrackingPrompt();
   const updateSettings = useUpdateSettings();
@@ -55,7 +53,7 @@ export function OnboardingTrackingScreen(): ReactElement {
 
   return (
     <OnboardingStep stepNumber={3} actions={actions}>
-      <Text role="heading" variant="title" style={tw`mb-2`}>
+      <Text role="heading" variant="title">
         {t('onboarding.tracking.title')}
       </Text>
       <DividedCard>

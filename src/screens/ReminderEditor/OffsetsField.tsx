@@ -18,12 +18,14 @@ interface OffsetsFieldProps {
 
 export function OffsetsField({ control, type, storedOffsets }: OffsetsFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'offsets' });
-  const selectedOffsets = field.value;
+  const {
+    field: { ref, value: selectedOffsets, onChange },
+    fieldState,
+  } = useController({ control, name: 'offsets' });
   const label = t('reminders.editor.offsets');
 
   function toggleOffset(offset: number): void {
-    field.onChange(
+    onChange(
       selectedOffsets.includes(offset)
         ? selectedOffsets.filter((other) => other !== offset)
         : sortOffsets([...selectedOffsets, offset]),
@@ -31,7 +33,7 @@ export function OffsetsField({ control, type, storedOffsets }: OffsetsFieldProps
   }
 
   return (
-    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} errorMessage={fieldState.error?.message}>
       <ChipGroup role="group" aria-label={label}>
         {sortOffsets([...OFFERED_OFFSETS[type], ...storedOffsets]).map((offset) => (
           <Chip

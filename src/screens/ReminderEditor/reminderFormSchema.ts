@@ -3,15 +3,11 @@ import type { UseFormReturn } from 'react-hook-form';
 import { array, number, object, string, type ObjectSchema } from 'yup';
 
 import { DEFAULT_OFFSETS } from '../../constants/reminders';
-import {
-  createDateSchema,
-  createNameSchema,
-  getValidatedValue,
-  getValueOrNull,
-  normalizeName,
-} from '../../domain/fieldSchemas';
+import { createDateSchema, createNameSchema } from '../../domain/fieldSchemas';
+import { normalizeName } from '../../domain/fieldText';
 import { formatNumericDate } from '../../domain/formatDate';
 import { parseDate } from '../../domain/parseDate';
+import { getValidatedValue, getValueOrNull } from '../../domain/parseResult';
 import { REMINDER_TYPES, type Reminder, type ReminderType } from '../../domain/reminder';
 import type { ReminderSchedule } from '../../domain/reminderAlerts';
 import { getDefaultTitle, getDisplayTitle } from '../../domain/reminderText';

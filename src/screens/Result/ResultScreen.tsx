@@ -1,28 +1,23 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Deferred } from '../../components/Deferred';
 import { Footnote } from '../../components/Footnote';
 import { Header } from '../../components/Header';
-import { ListItem } from '../../components/ListItem';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { CALCULATION_APPEARANCES } from '../../constants/calculationAppearances';
 import { buildResultSummary } from '../../domain/resultSummary';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { RootScreenProps } from '../../navigation/routes';
 import { BreakdownCard } from './BreakdownCard';
-import { ComparisonSection } from './comparison/ComparisonSection';
 import { DeleteButton } from './DeleteButton';
 import { FigureCard } from './FigureCard';
-import { GratuityProjectionCard } from './GratuityProjectionCard';
-import { PaymentDueCard } from './PaymentDueCard';
-import { ResultBasis } from './ResultBasis';
+import { ResultDetails } from './ResultDetails';
 import { ResultFooter } from './ResultFooter';
 import { SavedHeading } from './SavedHeading';
 import { useResultCalculation } from './useResultCalculation';
 
-export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>): ReactElement {
+export function ResultScreen({ route }: RootScreenProps<'Result'>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { isReadOnly } = route.params;
@@ -33,7 +28,6 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>): 
     () => buildResultSummary(calculation, t, language),
     [calculation, t, language],
   );
-  const { type, inputs, result, label } = calculation;
 
   return (
     <Screen
@@ -52,37 +46,13 @@ export function ResultScreen({ navigation, route }: RootScreenProps<'Result'>): 
       ))}
       <BreakdownCard rows={summary.rows} />
       <Footnote message={summary.disclaimer} />
-      {type === 'gratuity' && <GratuityProjectionCard inputs={inputs} />}
-      {type === 'settlement' && summary.paymentNotice && (
-        <PaymentDueCard notice={summary.paymentNotice} dueDate={result.paymentDueDate} />
-      )}
-      {summary.comparison && (
-        <ComparisonSection
-          comparison={summary.comparison}
-          employerAmounts={calculation.employerAmounts}
-          onApply={updateEmployerAmounts}
+      <Deferred>
+        <ResultDetails
+          calculation={calculation}
+          summary={summary}
+          onApplyEmployerAmounts={updateEmployerAmounts}
         />
-      )}
-      {type === 'gratuity' && (
-        <ListItem
-          {...CALCULATION_APPEARANCES.settlement}
-          title={t('results.settlementLinkTitle')}
-          subtitle={t('results.settlementLinkSubtitle')}
-          onPress={() =>
-            navigation.navigate('SettlementForm', {
-              inputs,
-              label,
-              comparedCalculation: calculation,
-            })
-          }
-        />
-      )}
-      {summary.gratuityRows && (
-        <Section title={t('results.settlement.gratuityTitle')}>
-          <BreakdownCard rows={summary.gratuityRows} />
-        </Section>
-      )}
-      <ResultBasis summary={summary} />
+      </Deferred>
     </Screen>
   );
 }

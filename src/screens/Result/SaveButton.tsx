@@ -8,11 +8,11 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { SubmitButton } from '../../components/fields/SubmitButton';
 import { TextField } from '../../components/fields/TextField';
 import { Sheet } from '../../components/Sheet';
-import { FREE_CALCULATION_LIMIT } from '../../constants/limits';
 import type { Calculation } from '../../domain/calculation';
 import { getCalculationLabel } from '../../domain/calculationLabel';
-import { createNameSchema, normalizeName } from '../../domain/fieldSchemas';
-import { useCalculations, useEntitlement } from '../../hooks/storeSelectors';
+import { createNameSchema } from '../../domain/fieldSchemas';
+import { normalizeName } from '../../domain/fieldText';
+import { useCalculations } from '../../hooks/storeSelectors';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useOpenPaywall } from '../../hooks/useOpenPaywall';
 import { useServices } from '../../hooks/useServices';
@@ -29,10 +29,7 @@ export function SaveButton({ calculation, isSaved, style }: SaveButtonProps): Re
   const { showSuccess, showWriteError } = useFeedback();
   const openPaywall = useOpenPaywall();
   const saveCalculation = useCalculations((state) => state.saveCalculation);
-  const isAtFreeLimit = useCalculations(
-    ({ calculations }) => calculations.length >= FREE_CALCULATION_LIMIT,
-  );
-  const checkPremium = useEntitlement((state) => state.checkPremium);
+  const findReachedLimit = useCalculations((state) => state.findReachedLimit);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // The form outlives the sheet, so the typed label survives a closed sheet.
   const form = useValidatedForm(object({ label: createNameSchema(t) }), {
@@ -62,10 +59,13 @@ export function SaveButton({ calculation, isSaved, style }: SaveButtonProps): Re
   }
 
   function requestSave(): void {
-    if (!shouldAskForLabel) void saveWithLabel(calculation.label);
-    else if (isAtFreeLimit && !checkPremium())
+    if (!shouldAskForLabel) {
+      void saveWithLabel(calculation.label);
+    } else if (findReachedLimit() === 'limitReached') {
       openPaywall('calculations', () => setIsSheetOpen(true));
-    else setIsSheetOpen(true);
+    } else {
+      setIsSheetOpen(true);
+    }
   }
 
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CoverageFootnote } from '../../components/CoverageFootnote';
+import { Deferred } from '../../components/Deferred';
 import { AmountField } from '../../components/fields/AmountField';
 import { CalculatorForm } from '../../components/fields/CalculatorForm';
 import { DayCountField } from '../../components/fields/DayCountField';
@@ -9,7 +10,7 @@ import { EmploymentFields } from '../../components/fields/EmploymentFields';
 import { FieldGroup } from '../../components/fields/FieldGroup';
 import { LabelField } from '../../components/fields/LabelField';
 import { LineItemList } from '../../components/fields/LineItemList';
-import { normalizeName } from '../../domain/fieldSchemas';
+import { normalizeName } from '../../domain/fieldText';
 import { splitAllowanceTotal, toRememberedEmployment } from '../../domain/rememberedInputs';
 import { calculateSettlement } from '../../domain/settlement';
 import { useFormDefaults } from '../../hooks/useFormDefaults';
@@ -67,45 +68,47 @@ export function SettlementFormScreen({
           }
         />
       </FieldGroup>
-      <FieldGroup title={t('forms.settlement.owedTitle')}>
-        <DayCountField
-          control={control}
-          name="unusedLeaveDays"
-          label={t('forms.settlement.unusedLeaveDays')}
-          hint={t('forms.settlement.unusedLeaveDaysHint')}
-          allowFraction
-        />
-        <DayCountField
-          control={control}
-          name="unpaidSalaryDays"
-          label={t('forms.settlement.unpaidSalaryDays')}
-          hint={t('forms.settlement.unpaidSalaryDaysHint')}
-          allowFraction
-        />
-      </FieldGroup>
-      <FieldGroup title={t('forms.settlement.noticeTitle')}>
-        <DayCountField
-          control={control}
-          name="unservedNoticeDays"
-          label={t('forms.settlement.unservedNoticeDays')}
-          hint={t('forms.settlement.unservedNoticeDaysHint')}
-          isLast
-        />
-        <NoticePayerQuestion />
-      </FieldGroup>
-      {LINE_ITEM_LIST_NAMES.map((name) => (
-        <FieldGroup
-          key={name}
-          title={t(`forms.settlement.${name}Title`)}
-          description={t(`forms.settlement.${name}Description`)}
-        >
-          <LineItemList name={name} />
+      <Deferred>
+        <FieldGroup title={t('forms.settlement.owedTitle')}>
+          <DayCountField
+            control={control}
+            name="unusedLeaveDays"
+            label={t('forms.settlement.unusedLeaveDays')}
+            hint={t('forms.settlement.unusedLeaveDaysHint')}
+            allowFraction
+          />
+          <DayCountField
+            control={control}
+            name="unpaidSalaryDays"
+            label={t('forms.settlement.unpaidSalaryDays')}
+            hint={t('forms.settlement.unpaidSalaryDaysHint')}
+            allowFraction
+          />
         </FieldGroup>
-      ))}
-      <FieldGroup>
-        <LabelField />
-        <CoverageFootnote />
-      </FieldGroup>
+        <FieldGroup title={t('forms.settlement.noticeTitle')}>
+          <DayCountField
+            control={control}
+            name="unservedNoticeDays"
+            label={t('forms.settlement.unservedNoticeDays')}
+            hint={t('forms.settlement.unservedNoticeDaysHint')}
+            isLast
+          />
+          <NoticePayerQuestion />
+        </FieldGroup>
+        {LINE_ITEM_LIST_NAMES.map((name) => (
+          <FieldGroup
+            key={name}
+            title={t(`forms.settlement.${name}Title`)}
+            description={t(`forms.settlement.${name}Description`)}
+          >
+            <LineItemList name={name} />
+          </FieldGroup>
+        ))}
+        <FieldGroup>
+          <LabelField />
+          <CoverageFootnote />
+        </FieldGroup>
+      </Deferred>
     </CalculatorForm>
   );
 }

@@ -18,7 +18,6 @@ import {
   createAmountSchema,
   createDayCountSchema,
   createMissingAnswerTest,
-  getValueOrNull,
 } from '../../domain/fieldSchemas';
 import {
   readValidatedAmount,
@@ -33,6 +32,7 @@ import {
   type LineItemLists,
 } from '../../domain/lineItemSchema';
 import { parseDayCount } from '../../domain/parseDayCount';
+import { getValueOrNull } from '../../domain/parseResult';
 import { getAllowanceTotal, isOtherJob } from '../../domain/rememberedInputs';
 import type { FormDefaults } from '../../hooks/useFormDefaults';
 

@@ -3,9 +3,10 @@ import { array, object, type ObjectSchema } from 'yup';
 
 import { MAX_EMPLOYER_AMOUNT } from '../../../constants/limits';
 import type { EmployerAmounts } from '../../../domain/calculation';
-import { createAmountSchema, getValueOrNull } from '../../../domain/fieldSchemas';
+import { createAmountSchema } from '../../../domain/fieldSchemas';
 import { formatCompactAmount } from '../../../domain/formatNumber';
 import { parseAmount } from '../../../domain/parseAmount';
+import { getValueOrNull } from '../../../domain/parseResult';
 import type { ResultLine } from '../../../domain/summary/resultLines';
 
 export interface EmployerAmountsValues {
