@@ -9,7 +9,8 @@ const DIRECTION_RULES = `
 `;
 
 // A browser clips an input's text to its line box, and draws a focus ring over the app's own.
-const INPUT_RULES = 'input { line-height: 1.8; outline: none; }';
+const INPUT_RULES =
+  'input { line-height: 1.8; outline: none; } ::placeholder { overflow: visible; }';
 
 /** A Text's variant is recognized by its font size and line height, so each pair must be unique. */
 function createTextScaleRules(textScale: number): string {

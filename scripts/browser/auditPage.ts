@@ -14,7 +14,7 @@ async function findAxeViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `axe ${id}: ${html.slice(0, 160)}`));
 }
 
-function findLayoutFaults(page: Page): Promise<string[]> {
+function findLayoutFaults(page: Page): Promise<{ smallTargets: string[]; clippedTexts: string[] }> {
   return page.evaluate((minTargetSize) => {
     const root = document.querySelector('[aria-modal]') ?? document.body;
     const listVisible = (selector: string): HTMLElement[] =>
@@ -35,14 +35,19 @@ function findLayoutFaults(page: Page): Promise<string[]> {
         left < -1 || right > window.innerWidth + 1 || element.scrollWidth > element.clientWidth + 1
       );
     });
-    return [
-      ...smallTargets.map((element) => `target under ${minTargetSize} points: ${getName(element)}`),
-      ...clippedTexts.map((element) => `clipped text: ${getName(element)}`),
-    ];
+    return { smallTargets: smallTargets.map(getName), clippedTexts: clippedTexts.map(getName) };
   }, MIN_TARGET_SIZE);
 }
 
 /** Lists the visible screen's serious axe-core violations, small targets and clipped text. */
-export async function auditPage(page: Page): Promise<string[]> {
-  return [...(await findAxeViolations(page)), ...(await findLayoutFaults(page))];
+export async function auditPage(
+  page: Page,
+  { isClippingExpected = false } = {},
+): Promise<string[]> {
+  const { smallTargets, clippedTexts } = await findLayoutFaults(page);
+  return [
+    ...(await findAxeViolations(page)),
+    ...smallTargets.map((name) => `target under ${MIN_TARGET_SIZE} points: ${name}`),
+    ...(isClippingExpected ? [] : clippedTexts).map((text) => `clipped text: ${text}`),
+  ];
 }

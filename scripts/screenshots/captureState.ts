@@ -58,7 +58,7 @@ export async function captureState(
         await app.page.waitForTimeout(SETTLE_TIME_IN_MILLISECONDS);
         const image = await app.page.screenshot();
         images.push(image);
-        faults.push(...(await auditPage(app.page)));
+        faults.push(...(await auditPage(app.page, state)));
         await writeFile(path.join(directory, `${language}-${colorScheme}.png`), image);
       }
       if (!state.isErrorExpected) faults.push(...app.errors);

@@ -10,4 +10,6 @@ export interface ScreenState extends Pick<
   navigate?: (app: PreviewPage) => Promise<void>;
   /** Otherwise an error in the page's console fails the capture. */
   isErrorExpected?: boolean;
+  /** True when text lies outside the window on purpose, as in a swiped row. */
+  isClippingExpected?: boolean;
 }

@@ -45,8 +45,9 @@ export function Figure({
     ? getFittingFontSize(value.length, availableWidth)
     : getFittingFontSize(value.length + (unit.length + 1) * UNIT_SCALE, availableWidth - UNIT_GAP);
   const unitFontSize = fontSize * UNIT_SCALE;
-  // Above the value, a stacked unit would read as the last line of the card's caption.
-  const isUnitFirst = unitPosition === 'before' && !isStacked;
+  const isUnitFirst = unitPosition === 'before';
+  // A stacked unit is drawn below the value: above, it would read as part of the card's caption.
+  const stackedStyle = tw.style('items-start', isUnitFirst && 'flex-col-reverse');
   // The height must not depend on `unit`: an empty unit keeps its own line when stacked, and
   // otherwise the unit's line fits within the value's.
   const unitText = isStacked ? (
@@ -66,7 +67,7 @@ export function Figure({
   return (
     <View
       accessible
-      style={isStacked ? tw`items-start` : [tw`flex-row items-baseline`, { gap: UNIT_GAP }]}
+      style={isStacked ? stackedStyle : [tw`flex-row items-baseline`, { gap: UNIT_GAP }]}
     >
       {isUnitFirst && unitText}
       <Text variant="display" color={color} style={{ fontSize }}>

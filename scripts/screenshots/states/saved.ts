@@ -32,7 +32,12 @@ export const SAVED_STATES: ScreenState[] = [
   createListState('lapsed', 'lapsed'),
   createListState('unreadable-records', 'unreadableRecords'),
   createListState('extreme-values', 'extremeValues'),
-  { name: 'saved-swiped', scenario: 'premium', navigate: swipeNetSalaryRow },
+  {
+    name: 'saved-swiped',
+    isClippingExpected: true,
+    scenario: 'premium',
+    navigate: swipeNetSalaryRow,
+  },
   {
     name: 'saved-delete-confirmation',
     scenario: 'premium',

@@ -6,6 +6,7 @@ import { formatCompactAmount } from '../../domain/formatNumber';
 import { getCurrencyPosition } from '../../domain/language';
 import { parseAmount } from '../../domain/parseAmount';
 import { useLanguage } from '../../hooks/useLanguage';
+import { memoizeField } from './memoizeField';
 import { NumberField } from './NumberField';
 import type { FieldProps } from './TextField';
 
@@ -13,7 +14,7 @@ interface AmountFieldProps<Values extends FieldValues> extends FieldProps<Values
   maxAmount?: number;
 }
 
-export function AmountField<Values extends FieldValues>({
+export const AmountField = memoizeField(function AmountField<Values extends FieldValues>({
   maxAmount,
   ...fieldProps
 }: AmountFieldProps<Values>): ReactElement {
@@ -29,4 +30,4 @@ export function AmountField<Values extends FieldValues>({
       format={formatCompactAmount}
     />
   );
-}
+});

@@ -12,6 +12,7 @@ import { useToday } from '../../hooks/storeSelectors';
 import { useLanguage } from '../../hooks/useLanguage';
 import { IconButton } from '../IconButton';
 import { DatePickerDialog } from './DatePickerDialog';
+import { memoizeField } from './memoizeField';
 import { TextField, type FieldProps } from './TextField';
 
 interface DateFieldProps<Values extends FieldValues> extends FieldProps<Values> {
@@ -25,7 +26,7 @@ function isCompleteDate(text: string): boolean {
   return normalizedText.replace(/\D/g, '').length >= 8 || /\D\d{4}$/.test(normalizedText);
 }
 
-export function DateField<Values extends FieldValues>({
+export const DateField = memoizeField(function DateField<Values extends FieldValues>({
   describeDate,
   ...fieldProps
 }: DateFieldProps<Values>): ReactElement {
@@ -78,4 +79,4 @@ export function DateField<Values extends FieldValues>({
       )}
     </>
   );
-}
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '../../domain/formatNumber';
 import { parseDayCount } from '../../domain/parseDayCount';
+import { memoizeField } from './memoizeField';
 import { NumberField } from './NumberField';
 import type { FieldProps } from './TextField';
 
@@ -11,7 +12,7 @@ interface DayCountFieldProps<Values extends FieldValues> extends FieldProps<Valu
   allowFraction?: boolean;
 }
 
-export function DayCountField<Values extends FieldValues>({
+export const DayCountField = memoizeField(function DayCountField<Values extends FieldValues>({
   allowFraction = false,
   ...fieldProps
 }: DayCountFieldProps<Values>): ReactElement {
@@ -27,4 +28,4 @@ export function DayCountField<Values extends FieldValues>({
       format={formatNumber}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -23,6 +23,7 @@ export function EmploymentFields({
 }: EmploymentFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<EmploymentValues>();
+  const describeEndDate = useCallback(() => t('forms.lastDay'), [t]);
   useOtherJobReset(defaults);
   return (
     <>
@@ -39,7 +40,7 @@ export function EmploymentFields({
         name="endDate"
         label={t('forms.endDate')}
         hint={t('forms.endDateHint')}
-        describeDate={() => t('forms.lastDay')}
+        describeDate={describeEndDate}
       />
       <EndDateShortcuts />
       <DayCountField

@@ -14,6 +14,7 @@ import { useDirection } from '../../hooks/useDirection';
 import { useTheme } from '../../hooks/useTheme';
 import { FieldFrame } from './FieldFrame';
 import { InputBox } from './InputBox';
+import { memoizeField } from './memoizeField';
 
 export interface FieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -43,7 +44,7 @@ const MIN_INPUT_HEIGHT = 50;
 /** Room above and below the line, so that Arabic ascenders and descenders are not clipped. */
 const LINE_CLEARANCE = 16;
 
-export function TextField<Values extends FieldValues>({
+export const TextField = memoizeField(function TextField<Values extends FieldValues>({
   control,
   name,
   label,
@@ -150,4 +151,4 @@ export function TextField<Values extends FieldValues>({
       </InputBox>
     </FieldFrame>
   );
-}
+});

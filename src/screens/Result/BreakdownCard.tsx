@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DividedCard } from '../../components/DividedCard';
@@ -7,7 +7,11 @@ import type { SummaryRow } from '../../domain/summary/summaryTypes';
 import { useTheme } from '../../hooks/useTheme';
 import { LabelledValue } from './LabelledValue';
 
-export function BreakdownCard({ rows }: { rows: SummaryRow[] }): ReactElement {
+export const BreakdownCard = memo(function BreakdownCard({
+  rows,
+}: {
+  rows: SummaryRow[];
+}): ReactElement {
   const { tw } = useTheme();
   return (
     <DividedCard>
@@ -27,4 +31,4 @@ export function BreakdownCard({ rows }: { rows: SummaryRow[] }): ReactElement {
       ))}
     </DividedCard>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
@@ -10,7 +10,11 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { GratuityBandBar } from './GratuityBandBar';
 
-export function FigureCard({ summary }: { summary: ResultSummary }): ReactElement {
+export const FigureCard = memo(function FigureCard({
+  summary,
+}: {
+  summary: ResultSummary;
+}): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { caption, text, isNegative, ...figureProps } = summary.figure;
@@ -36,4 +40,4 @@ export function FigureCard({ summary }: { summary: ResultSummary }): ReactElemen
       {summary.bands && <GratuityBandBar bands={summary.bands} />}
     </SummaryCard>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Deferred } from '../../components/Deferred';
@@ -24,9 +24,11 @@ export function ResultScreen({ route }: RootScreenProps<'Result'>): ReactElement
   const { calculation, isSaved, updateEmployerAmounts } = useResultCalculation(
     route.params.calculation,
   );
+  // Deferred, so that Save answers before the cards are rebuilt from the stored record.
+  const shownCalculation = useDeferredValue(calculation);
   const summary = useMemo(
-    () => buildResultSummary(calculation, t, language),
-    [calculation, t, language],
+    () => buildResultSummary(shownCalculation, t, language),
+    [shownCalculation, t, language],
   );
 
   return (
