@@ -1,10 +1,11 @@
 import { RULES_VERSION } from '../src/constants/labourLaw';
-import { MAX_AMOUNT, MAX_DAY_COUNT } from '../src/constants/limits';
+import { MAX_AMOUNT, MAX_DAY_COUNT, MAX_LINE_ITEM_COUNT } from '../src/constants/limits';
 import type {
   Calculation,
   Estimate,
   GratuityInputs,
   LeaveInputs,
+  LineItem,
   NetInputs,
   SettlementInputs,
 } from '../src/domain/calculation';
@@ -123,4 +124,18 @@ export function createExtremeCalculations(language: Language): Calculation[] {
       deductions: lineItems,
     }),
   ].map((estimate, index) => createCalculation(estimate, name, index));
+}
+
+/** A settlement with both of its lists at MAX_LINE_ITEM_COUNT. */
+export function createLongestSettlement(): Calculation {
+  const createLineItems = (name: string): LineItem[] =>
+    Array.from({ length: MAX_LINE_ITEM_COUNT }, (_, index) => ({
+      name: `${name} ${index + 1}`,
+      amount: 100 + index,
+    }));
+  const estimate = createSettlementEstimate({
+    additions: createLineItems('Commission'),
+    deductions: createLineItems('Advance'),
+  });
+  return createCalculation(estimate, '');
 }

@@ -7,7 +7,11 @@ import {
   type FakeServices,
   type FakeServicesOptions,
 } from './createFakeServices';
-import { createExtremeCalculations, createSampleCalculations } from './sampleCalculations';
+import {
+  createExtremeCalculations,
+  createLongestSettlement,
+  createSampleCalculations,
+} from './sampleCalculations';
 import {
   createBulkReminders,
   createExtremeReminders,
@@ -120,6 +124,10 @@ const SCENARIOS = {
     });
     seedCalculations(services, createExtremeCalculations(language));
     seedReminders(services, createExtremeReminders(language, today));
+  },
+  longestLists(context) {
+    seedPremiumWithoutData(context);
+    seedCalculations(context.services, [createLongestSettlement()]);
   },
   usualData: (context) => seedBulkData(context, 100, 50),
   largeData: (context) => seedBulkData(context, 1_000, 500),
