@@ -49,6 +49,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
         backgroundColor: MARK.backgroundColor,
       },
     },
+    experiments: { reactCompiler: true },
     web: { favicon: resolvePath('assets/favicon.png') },
     plugins: [
       resolvePath('plugins/withoutPushEntitlement'),

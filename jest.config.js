@@ -9,7 +9,7 @@ const TRANSFORMED_PACKAGES = [
 
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
-  const caller = { name: 'metro', bundler: 'jest', platform };
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,

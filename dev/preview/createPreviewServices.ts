@@ -36,6 +36,7 @@ export function createPreviewServices(
     scheduler: {
       ...fakes.scheduler,
       // A native call returns through the event loop, so taps are handled during a long reconcile.
+      listPendingIds: () => delay(0).then(fakes.scheduler.listPendingIds),
       schedule: (...parameters) => delay(0).then(() => fakes.scheduler.schedule(...parameters)),
     },
     storage: options.scenario ? fakes.storage : createNativeStorage(),

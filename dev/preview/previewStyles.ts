@@ -18,10 +18,11 @@ function createTextScaleRules(textScale: number): string {
     .map(([variant, { fontSize, lineHeight, maxScale }]) => {
       const scale = Math.min(textScale, maxScale);
       const textSelector = `[style*="font-size: ${fontSize}px"][style*="line-height: ${lineHeight}px"]`;
-      return `${variant === 'input' ? `input, ${textSelector}` : textSelector} {
+      return `${textSelector} {
         font-size: ${fontSize * scale}px !important;
         line-height: ${lineHeight * scale}px !important;
-      }`;
+      }
+      ${variant === 'input' ? `input { font-size: ${fontSize * scale}px !important; }` : ''}`;
     })
     .join('\n');
 }

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 
 import { getDirection } from '../domain/language';
 import { StoresContext } from '../hooks/useStores';
-import { createTheme, ThemeContext } from '../hooks/useTheme';
+import { getTheme, ThemeContext } from '../hooks/useTheme';
 import type { Stores } from '../stores/createStores';
 import { LanguageProvider } from './LanguageProvider';
 
@@ -19,7 +19,7 @@ interface AppProvidersProps {
 
 export function AppProviders({ stores, children }: AppProvidersProps): ReactElement {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = useMemo(() => createTheme(colorScheme), [colorScheme]);
+  const theme = getTheme(colorScheme);
   const language = useStore(stores.settings, (state) => state.settings.language);
   return (
     <StoresContext value={stores}>

@@ -17,7 +17,7 @@ export function Badge({ label, tone = 'primary' }: BadgeProps): ReactElement {
   const { tw } = useTheme();
   const { foreground, container } = tone === 'summary' ? SUMMARY_TONE : TONES[tone];
   return (
-    <View style={tw`max-w-full rounded-field px-2.5 py-1 bg-${container}`}>
+    <View style={tw.style('max-w-full rounded-field px-2.5 py-1', `bg-${container}`)}>
       <Text variant="caption" weight="medium" color={foreground} align="center">
         {label}
       </Text>

@@ -46,7 +46,10 @@ export function Button({
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       style={[
-        tw`min-h-13.5 flex-row items-center justify-center gap-2 rounded-button px-4 py-2 ${background}`,
+        tw.style(
+          'min-h-13.5 flex-row items-center justify-center gap-2 rounded-button px-4 py-2',
+          background,
+        ),
         style,
       ]}
     >

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '../hooks/useTheme';
-import { Icon } from './Icon';
+import { LeadingIcon } from './LeadingIcon';
 import { Text } from './Text';
 
 interface FootnoteProps {
@@ -17,7 +17,7 @@ export function Footnote({ icon = Info, title, message }: FootnoteProps): ReactE
   const { tw } = useTheme();
   return (
     <View style={tw`flex-row items-start gap-2`}>
-      <Icon icon={icon} size={18} color="textMuted" />
+      <LeadingIcon icon={icon} color="textMuted" />
       <View style={tw`flex-1`}>
         {title !== undefined && (
           <Text variant="caption" weight="medium">

@@ -28,7 +28,10 @@ export function IconButton({
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={tw`h-12 w-12 items-center justify-center rounded-full bg-${backgroundColor ?? 'transparent'}`}
+      style={tw.style(
+        'h-12 w-12 items-center justify-center rounded-full',
+        `bg-${backgroundColor ?? 'transparent'}`,
+      )}
     >
       <Icon icon={icon} color={color} isDirectional={isDirectional} />
     </Touchable>

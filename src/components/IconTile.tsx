@@ -21,7 +21,7 @@ export function IconTile({
   const { foreground, container } = TONES[tone];
   const shape = size === 'large' ? 'h-18 w-18 rounded-summary' : 'h-11 w-11 rounded-field';
   return (
-    <View style={tw`items-center justify-center bg-${container} ${shape}`}>
+    <View style={tw.style('items-center justify-center', `bg-${container}`, shape)}>
       <Icon icon={icon} color={foreground} size={size === 'large' ? 34 : 22} />
     </View>
   );

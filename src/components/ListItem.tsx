@@ -34,14 +34,14 @@ export function ListItem({
   trailing,
   footer,
   onPress,
-  hasChevron = onPress !== undefined && !trailing,
+  hasChevron,
   ...accessibilityProps
 }: ListItemProps): ReactElement {
   const { tw } = useTheme();
   const isStacked = useIsStacked();
   const style = tw`gap-2.5 rounded-card bg-surface px-4 py-3.5`;
   const tile = <IconTile icon={icon} tone={tone} />;
-  const chevron = hasChevron && (
+  const chevron = (hasChevron ?? (onPress !== undefined && !trailing)) && (
     <Icon icon={ChevronRight} size={20} color="textMuted" isDirectional />
   );
   const content = (

@@ -13,7 +13,7 @@ import { useIsStacked } from '../hooks/useIsStacked';
 import { useLanguage } from '../hooks/useLanguage';
 import { useTheme } from '../hooks/useTheme';
 import { Badge } from './Badge';
-import { Icon } from './Icon';
+import { LeadingIcon } from './LeadingIcon';
 import { ListItem } from './ListItem';
 import { Text } from './Text';
 
@@ -45,7 +45,7 @@ export function ReminderListItem({
   const tone = URGENCY_TONES[getUrgency(daysLeft)];
   const title = getDisplayTitle(reminder, t);
   const subtitle = describeReminder(reminder, getNextDueDate(reminder, today), t, language);
-  const badge = <Badge label={describeDaysLeft(daysLeft, t)} tone={tone} />;
+  const badge = <Badge label={describeDaysLeft(reminder.type, daysLeft, t)} tone={tone} />;
   const isBadgeBelow = !isStacked && title.length + subtitle.length > MAX_TEXT_LENGTH_BESIDE_BADGE;
   return (
     <ListItem
@@ -60,7 +60,7 @@ export function ReminderListItem({
           {isBadgeBelow && <View style={[tw`items-start`, TEXT_INDENT_STYLE]}>{badge}</View>}
           {hasShortValidity && (
             <View style={tw`flex-row items-start gap-2 border-t border-border pt-2.5`}>
-              <Icon icon={TriangleAlert} size={18} color="warning" />
+              <LeadingIcon icon={TriangleAlert} color="warning" />
               <Text variant="caption" color="warning" style={tw`flex-1`}>
                 {t('reminders.shortValidity', { dayCount: SHORT_PASSPORT_VALIDITY_DAYS })}
               </Text>

@@ -20,6 +20,8 @@ interface SheetProps {
   onClose: () => void;
   /** The buttons. They stay below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  /** The content scrolls at any text size. A line above the footer shows that there is more. */
+  isLong?: boolean;
   children: ReactNode;
 }
 
@@ -27,7 +29,13 @@ interface SheetProps {
  * A bottom sheet, open while it is mounted. Its only transition is a fade, which suits reduced
  * motion. iOS presents one modal at a time, so a sheet must not open a share sheet as it closes.
  */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  isLong = false,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { tw, colorScheme } = useTheme();
   const direction = useDirection();
@@ -50,7 +58,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
       <KeyboardAvoidingView
         behavior="padding"
         style={[
-          tw`flex-1 ${colorScheme === 'dark' ? 'bg-black/75' : 'bg-black/45'}`,
+          tw.style('flex-1', colorScheme === 'dark' ? 'bg-black/75' : 'bg-black/45'),
           { direction },
         ]}
       >
@@ -80,7 +88,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
           {footer ? (
             <View
               style={[
-                tw.style('gap-2 px-5 pt-3', isStacked && 'border-t border-border'),
+                tw.style('gap-2 px-5 pt-3', (isStacked || isLong) && 'border-t border-border'),
                 bottomStyle,
               ]}
             >

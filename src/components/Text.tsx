@@ -8,6 +8,7 @@ import {
   type FontWeight,
   type TextVariant,
 } from '../constants/theme';
+import { keepNumbersWithUnits } from '../domain/keepNumbersWithUnits';
 import { useDirection } from '../hooks/useDirection';
 import { useTheme } from '../hooks/useTheme';
 
@@ -33,6 +34,7 @@ export function Text({
   color = 'text',
   align = 'start',
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
@@ -56,6 +58,8 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? keepNumbersWithUnits(children) : children}
+    </NativeText>
   );
 }

@@ -45,7 +45,10 @@ export function ToastHost({ shouldAnnounce = true }: ToastHostProps): ReactEleme
       <Touchable
         onPress={hideToast}
         role="alert"
-        style={tw`min-h-14 flex-row items-center gap-3 rounded-button px-4 py-2 ${background}`}
+        style={tw.style(
+          'min-h-14 flex-row items-center gap-3 rounded-button px-4 py-2',
+          background,
+        )}
       >
         <Icon icon={icon} size={20} color="background" />
         <Text variant="toast" color="background" style={tw`shrink`}>

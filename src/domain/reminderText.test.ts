@@ -12,7 +12,11 @@ test.each([
   [1_200, 'بعد 1,200 يوم'],
   [-2, 'انتهت منذ يومين'],
 ])('describeDaysLeft writes %i days in Arabic as "%s"', (daysLeft, expectedText) => {
-  expect(describeDaysLeft(daysLeft, arabic)).toBe(expectedText);
+  expect(describeDaysLeft('residency', daysLeft, arabic)).toBe(expectedText);
+});
+
+test('describeDaysLeft says in Arabic that a date other than a document’s has passed', () => {
+  expect(describeDaysLeft('custom', -2, arabic)).toBe('فات منذ يومين');
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { getDateParts } from './calendarDate';
 import { formatDayAndMonth, formatShortDate } from './formatDate';
 import { formatNumber } from './formatNumber';
 import { LANGUAGES, type Language } from './language';
-import type { Reminder, ReminderType } from './reminder';
+import { isDocumentType, type Reminder, type ReminderType } from './reminder';
 
 export function getDefaultTitle(type: ReminderType, t: TFunction, language?: Language): string {
   return type === 'custom'
@@ -22,11 +22,12 @@ export function getDisplayTitle(
   return isDefault ? getDefaultTitle(type, t) : title;
 }
 
-/** `daysLeft` is negative for an overdue reminder. */
-export function describeDaysLeft(daysLeft: number, t: TFunction): string {
+/** `daysLeft` is negative when overdue. In Arabic a document has expired, and another date has passed. */
+export function describeDaysLeft(type: ReminderType, daysLeft: number, t: TFunction): string {
   if (daysLeft === 0) return t('reminders.dueToday');
   const count = Math.abs(daysLeft);
-  const key = daysLeft < 0 ? 'reminders.daysOverdue' : 'reminders.daysLeft';
+  const overdueKey = isDocumentType(type) ? 'reminders.daysExpired' : 'reminders.daysOverdue';
+  const key = daysLeft < 0 ? overdueKey : 'reminders.daysLeft';
   return t(key, { count, formattedCount: formatNumber(count) });
 }
 

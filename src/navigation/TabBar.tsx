@@ -44,7 +44,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             style={tw`flex-1 items-center gap-0.5 pb-1.5 pt-2`}
           >
             <View
-              style={tw`h-7.5 w-14.5 items-center justify-center overflow-hidden rounded-button ${isSelected ? 'bg-primaryContainer' : 'bg-surface'}`}
+              style={tw.style(
+                'h-7.5 w-14.5 items-center justify-center overflow-hidden rounded-button',
+                isSelected ? 'bg-primaryContainer' : 'bg-surface',
+              )}
             >
               <Icon icon={TAB_ICONS[name]} color={color} />
             </View>

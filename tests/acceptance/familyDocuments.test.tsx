@@ -192,7 +192,7 @@ test.each([
 ])('Renewed with %s stores the date %s', async (chipLabel, expectedDate) => {
   const services = await renderReminders({ reminders: [SARA_RESIDENCY] });
   await pressControl(/Visa/);
-  await pressControl('Renewed? Set the new date');
+  await pressControl('Renewed it?');
 
   await pressControl(chipLabel, 'radio');
   await pressControl('Save');
@@ -208,7 +208,7 @@ test('only the passport that is too short for its holder’s residency is flagge
     { ...shortPassport, id: 'sara', title: 'Her passport', person: 'Sara' },
   ]);
 
-  expect(screen.getByRole('button', { name: /over 180 days needed/ })).toHaveTextContent(
+  expect(screen.getByRole('button', { name: /needs over 180 days left/ })).toHaveTextContent(
     /Her passport/,
   );
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { queryPaywall, renderPaywall, showGratuityResult } from '../premiumActions';
 import { buyLifetimePlan } from '../reminderActions';
@@ -77,6 +78,26 @@ describe('buying', () => {
     expect(screen.getByText(/The purchase did not go through/)).toBeOnTheScreen();
     await pressControl('Close');
     expect(screen.getByText('You are on the free plan')).toBeOnTheScreen();
+  });
+
+  describe('with large text', () => {
+    const window = Dimensions.get('window');
+    beforeEach(() => Dimensions.set({ window: { ...window, width: 320, fontScale: 2 } }));
+    afterEach(() => runAction(() => Dimensions.set({ window })));
+
+    test('a refused purchase shows a message', async () => {
+      await buyInMode('refuse');
+
+      expect(screen.getByText(/The purchase did not go through/)).toBeOnTheScreen();
+    });
+
+    test('the message leaves by itself, to make room for the plans', async () => {
+      await buyInMode('refuse');
+
+      await advanceTime(6_000);
+
+      expect(screen.queryByText(/The purchase did not go through/)).not.toBeOnTheScreen();
+    });
   });
 
   test('a refused purchase can be tried again', async () => {

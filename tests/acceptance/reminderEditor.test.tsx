@@ -36,7 +36,7 @@ async function openStoredPassport(options) {
 function listCheckedOffsets() {
   return screen
     .getAllByRole('checkbox', { checked: true })
-    .map((chip) => chip.findByType('Text').props.children);
+    .map((chip) => chip.findByType('Text').props.children.replace('\u00A0', ' '));
 }
 
 describe('a new reminder', () => {

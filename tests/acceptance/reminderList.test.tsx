@@ -61,7 +61,12 @@ test('rows are in the order of their due dates', async () => {
 
   const badges = screen.getAllByText(/days (left|overdue)/).map((text) => text.props.children);
 
-  expect(badges).toEqual(['4 days overdue', '18 days left', '19 days left', '216 days left']);
+  expect(badges).toEqual([
+    '4\u00A0days overdue',
+    '18\u00A0days left',
+    '19\u00A0days left',
+    '216\u00A0days left',
+  ]);
 });
 
 test.each([

@@ -48,6 +48,10 @@ export const FORM_STATES: ScreenState[] = [
     await fillField(t('forms.endDate'), '31/12/2019');
     await fillField(t('forms.basicSalary'), '12.500');
   }),
+  createFormState('gratuity', 'discard', 'free', async ({ fillField, pressControl, t }) => {
+    await fillField(t('forms.basicSalary'), '9000');
+    await pressControl(t('common.back'));
+  }),
   createFormState('net', 'empty', 'free'),
   createFormState('net', 'pension-question', 'premium', turnPensionOn),
   createFormState('net', 'missing-answer', 'premium', async (app) => {

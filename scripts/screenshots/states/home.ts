@@ -3,7 +3,11 @@ import type { ScreenState } from '../screenState';
 /** The sample job of the scenarios starts on 2020-01-01, so `today` selects its stage. */
 export const HOME_STATES: ScreenState[] = [
   { name: 'home-first-use', scenario: 'free' },
-  { name: 'home-with-ad', scenario: 'freeAtLimits' },
+  {
+    name: 'home-with-ad',
+    scenario: 'freeAtLimits',
+    navigate: ({ waitForText }) => waitForText('Sample ad'),
+  },
   { name: 'home-premium', scenario: 'premium' },
   {
     name: 'home-hidden',

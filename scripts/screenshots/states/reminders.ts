@@ -38,6 +38,9 @@ const pressSave: Step = ({ pressControl, t }) => pressControl(t('common.save'));
 const pressDelete: Step = ({ pressControl, t }) => pressControl(t('reminders.deletion.action'));
 const openOverdueExtreme: Step = ({ pressControl }) => pressControl('1,000');
 
+const waitForPermissionNotice: Step = ({ waitForText, t }) =>
+  waitForText(t('reminders.notices.notificationsOffTitle'));
+
 const renewForTwoYears: Step = async ({ pressControl, t }) => {
   await pressControl(t('reminders.renewal.action'));
   await pressControl(t('units.yearCount', { count: 2 }), 'radio');
@@ -62,13 +65,21 @@ export const REMINDER_STATES: ScreenState[] = [
     configureFakes: (fakes) => void fakes.storage.entries.delete('reminder:salary'),
   }),
   createState('reminders-lapsed', { scenario: 'lapsed' }),
-  createState('reminders-notifications-denied', { scenario: 'permissionsDenied' }),
-  createState('reminders-notifications-undetermined', {
-    scenario: 'premium',
-    configureFakes: (fakes) => {
-      fakes.scheduler.permission.status = 'undetermined';
+  createState(
+    'reminders-notifications-denied',
+    { scenario: 'permissionsDenied' },
+    waitForPermissionNotice,
+  ),
+  createState(
+    'reminders-notifications-undetermined',
+    {
+      scenario: 'premium',
+      configureFakes: (fakes) => {
+        fakes.scheduler.permission.status = 'undetermined';
+      },
     },
-  }),
+    waitForPermissionNotice,
+  ),
   createState('reminders-scheduling-failed', {
     scenario: 'premium',
     configureFakes: (fakes) => {

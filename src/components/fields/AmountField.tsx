@@ -6,7 +6,6 @@ import { formatCompactAmount } from '../../domain/formatNumber';
 import { getCurrencyPosition } from '../../domain/language';
 import { parseAmount } from '../../domain/parseAmount';
 import { useLanguage } from '../../hooks/useLanguage';
-import { memoizeField } from './memoizeField';
 import { NumberField } from './NumberField';
 import type { FieldProps } from './TextField';
 
@@ -14,7 +13,7 @@ interface AmountFieldProps<Values extends FieldValues> extends FieldProps<Values
   maxAmount?: number;
 }
 
-export const AmountField = memoizeField(function AmountField<Values extends FieldValues>({
+export function AmountField<Values extends FieldValues>({
   maxAmount,
   ...fieldProps
 }: AmountFieldProps<Values>): ReactElement {
@@ -30,4 +29,4 @@ export const AmountField = memoizeField(function AmountField<Values extends Fiel
       format={formatCompactAmount}
     />
   );
-});
+}

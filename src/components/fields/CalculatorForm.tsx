@@ -1,23 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { CalculationType } from '../../domain/calculation';
-import { FormScreen } from '../FormScreen';
-import { Header } from '../Header';
+import { FormBody } from '../FormBody';
+import { DiscardConfirmation } from './DiscardConfirmation';
 import { MissingAnswerMessage } from './MissingAnswerMessage';
 import { SubmitButton } from './SubmitButton';
 
 interface CalculatorFormProps<Values extends FieldValues> {
-  type: CalculationType;
   form: UseFormReturn<Values>;
   onCalculate: (values: Values) => void;
   children: ReactNode;
 }
 
-/** A calculator's screen. Its children can read the form with useFormContext. */
+/** A calculator's form. Its children can read it with useFormContext. */
 export function CalculatorForm<Values extends FieldValues>({
-  type,
   form,
   onCalculate,
   children,
@@ -25,8 +22,7 @@ export function CalculatorForm<Values extends FieldValues>({
   const { t } = useTranslation();
   return (
     <FormProvider {...form}>
-      <FormScreen
-        header={<Header title={t(`calculationTypes.${type}`)} />}
+      <FormBody
         action={
           <>
             <MissingAnswerMessage />
@@ -35,7 +31,14 @@ export function CalculatorForm<Values extends FieldValues>({
         }
       >
         {children}
-      </FormScreen>
+      </FormBody>
+      <UncalculatedInputGuard />
     </FormProvider>
   );
+}
+
+/** Once the user has seen a result, leaving the form is the normal way out and needs no question. */
+function UncalculatedInputGuard(): ReactElement {
+  const { isSubmitSuccessful } = useFormState();
+  return <DiscardConfirmation isEnabled={!isSubmitSuccessful} />;
 }

@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type UseFormReturn,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
 import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -15,7 +20,7 @@ export interface Choice {
 }
 
 interface ChoiceFieldProps<Values extends FieldValues> {
-  control: Control<Values>;
+  form: UseFormReturn<Values>;
   name: FieldPath<Values>;
   label: string;
   hint?: string;
@@ -23,7 +28,7 @@ interface ChoiceFieldProps<Values extends FieldValues> {
 }
 
 export function ChoiceField<Values extends FieldValues>({
-  control,
+  form,
   name,
   label,
   hint,
@@ -32,7 +37,7 @@ export function ChoiceField<Values extends FieldValues>({
   const { tw } = useTheme();
   const {
     field: { ref, value: selectedValue, onChange },
-  } = useController({ control, name });
+  } = useController({ control: form.control, name });
   return (
     <FieldFrame ref={ref} label={label} hint={hint}>
       <View role="radiogroup" aria-label={label} style={tw`gap-2`}>

@@ -12,7 +12,6 @@ import { useToday } from '../../hooks/storeSelectors';
 import { useLanguage } from '../../hooks/useLanguage';
 import { IconButton } from '../IconButton';
 import { DatePickerDialog } from './DatePickerDialog';
-import { memoizeField } from './memoizeField';
 import { TextField, type FieldProps } from './TextField';
 
 interface DateFieldProps<Values extends FieldValues> extends FieldProps<Values> {
@@ -26,16 +25,16 @@ function isCompleteDate(text: string): boolean {
   return normalizedText.replace(/\D/g, '').length >= 8 || /\D\d{4}$/.test(normalizedText);
 }
 
-export const DateField = memoizeField(function DateField<Values extends FieldValues>({
+export function DateField<Values extends FieldValues>({
   describeDate,
   ...fieldProps
 }: DateFieldProps<Values>): ReactElement {
-  const { control, name, label, hint } = fieldProps;
+  const { form, name, label, hint } = fieldProps;
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { field } = useController({ control, name });
+  const { field } = useController({ control: form.control, name });
   const date = getValueOrNull(parseDate(field.value));
   const dateInWords =
     date && [formatLongDate(date, language), describeDate?.(date)].filter(Boolean).join(' · ');
@@ -79,4 +78,4 @@ export const DateField = memoizeField(function DateField<Values extends FieldVal
       )}
     </>
   );
-});
+}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '../../domain/formatNumber';
 import { parseDayCount } from '../../domain/parseDayCount';
-import { memoizeField } from './memoizeField';
 import { NumberField } from './NumberField';
 import type { FieldProps } from './TextField';
 
@@ -12,7 +11,7 @@ interface DayCountFieldProps<Values extends FieldValues> extends FieldProps<Valu
   allowFraction?: boolean;
 }
 
-export const DayCountField = memoizeField(function DayCountField<Values extends FieldValues>({
+export function DayCountField<Values extends FieldValues>({
   allowFraction = false,
   ...fieldProps
 }: DayCountFieldProps<Values>): ReactElement {
@@ -28,4 +27,4 @@ export const DayCountField = memoizeField(function DayCountField<Values extends 
       format={formatNumber}
     />
   );
-});
+}

@@ -22,21 +22,21 @@ export function EmploymentFields({
   allowanceField,
 }: EmploymentFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { control } = useFormContext<EmploymentValues>();
+  const form = useFormContext<EmploymentValues>();
   const describeEndDate = useCallback(() => t('forms.lastDay'), [t]);
   useOtherJobReset(defaults);
   return (
     <>
       <AmountField
-        control={control}
+        form={form}
         name="basicSalary"
         label={t('forms.basicSalary')}
         hint={t('forms.basicSalaryHint')}
       />
       {allowanceField}
-      <DateField control={control} name="startDate" label={t('forms.startDate')} />
+      <DateField form={form} name="startDate" label={t('forms.startDate')} />
       <DateField
-        control={control}
+        form={form}
         name="endDate"
         label={t('forms.endDate')}
         hint={t('forms.endDateHint')}
@@ -44,7 +44,7 @@ export function EmploymentFields({
       />
       <EndDateShortcuts />
       <DayCountField
-        control={control}
+        form={form}
         name="unpaidLeaveDays"
         label={t('forms.unpaidLeaveDays')}
         hint={t('forms.unpaidLeaveDaysHint')}

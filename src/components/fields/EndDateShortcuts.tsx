@@ -23,7 +23,7 @@ export function EndDateShortcuts(): ReactElement {
   const { setValue } = useFormContext<EmploymentValues>();
 
   function setEndDate(date: string): void {
-    setValue('endDate', toDateText(date), { shouldValidate: true, shouldTouch: true });
+    setValue('endDate', toDateText(date), { shouldTouch: true });
   }
 
   return (

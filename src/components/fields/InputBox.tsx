@@ -18,7 +18,9 @@ const BORDERS = {
 export function InputBox({ state = 'resting', children }: InputBoxProps): ReactElement {
   const { tw } = useTheme();
   return (
-    <View style={tw`min-h-13.5 flex-row items-center rounded-field bg-surface ${BORDERS[state]}`}>
+    <View
+      style={tw.style('min-h-13.5 flex-row items-center rounded-field bg-surface', BORDERS[state])}
+    >
       {children}
     </View>
   );

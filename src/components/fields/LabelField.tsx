@@ -6,10 +6,10 @@ import { TextField } from './TextField';
 
 export function LabelField(): ReactElement {
   const { t } = useTranslation();
-  const { control } = useFormContext<{ label: string }>();
+  const form = useFormContext<{ label: string }>();
   return (
     <TextField
-      control={control}
+      form={form}
       name="label"
       label={t('forms.label')}
       placeholder={t('forms.labelPlaceholder')}

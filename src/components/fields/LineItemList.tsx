@@ -6,23 +6,28 @@ import { useTranslation } from 'react-i18next';
 import { MAX_LINE_ITEM_COUNT } from '../../constants/limits';
 import type { LineItemListName, LineItemLists } from '../../domain/lineItemSchema';
 import { Button } from '../Button';
+import { IncrementalMount } from '../IncrementalMount';
 import { Notice } from '../Notice';
 import { LineItemRow } from './LineItemRow';
+
+const ROW_BATCH_SIZE = 4;
 
 export function LineItemList({ name }: { name: LineItemListName }): ReactElement {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray<LineItemLists>({ name });
   return (
     <>
-      {fields.map(({ id }, index) => (
-        <LineItemRow
-          key={id}
-          listName={name}
-          index={index}
-          isLast={index === fields.length - 1}
-          onRemove={remove}
-        />
-      ))}
+      <IncrementalMount initialCount={ROW_BATCH_SIZE} batchSize={ROW_BATCH_SIZE}>
+        {fields.map(({ id }, index) => (
+          <LineItemRow
+            key={id}
+            listName={name}
+            index={index}
+            isLast={index === fields.length - 1}
+            onRemove={remove}
+          />
+        ))}
+      </IncrementalMount>
       {fields.length < MAX_LINE_ITEM_COUNT ? (
         <Button
           variant="secondary"

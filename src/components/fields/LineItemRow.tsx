@@ -28,7 +28,7 @@ export const LineItemRow = memo(function LineItemRow({
   const { t } = useTranslation();
   const { tw } = useTheme();
   const isStacked = useIsStacked();
-  const { control } = useFormContext<LineItemLists>();
+  const form = useFormContext<LineItemLists>();
   const number = index + 1;
   const removeProps = {
     icon: Trash,
@@ -39,7 +39,7 @@ export const LineItemRow = memo(function LineItemRow({
     <View style={tw.style('gap-2', !isStacked && 'flex-row items-start')}>
       <View style={!isStacked && tw`flex-1`}>
         <TextField
-          control={control}
+          form={form}
           name={`${listName}.${index}.name`}
           label={t(`forms.lineItems.${listName}.name`, { number })}
           placeholder={t(`forms.lineItems.${listName}.placeholder`)}
@@ -49,7 +49,7 @@ export const LineItemRow = memo(function LineItemRow({
         <AmountField
           // iOS builds the number pad's toolbar once, so a new label needs a new input.
           key={isLast ? 'done' : 'next'}
-          control={control}
+          form={form}
           name={`${listName}.${index}.amount`}
           label={t('forms.lineItems.amount')}
           accessibilityLabel={t(`forms.lineItems.${listName}.amount`, { number })}

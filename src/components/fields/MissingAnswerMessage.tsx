@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { useFormContext, useFormState } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 
 import { listFieldErrors } from '../../domain/fieldErrors';
 import { MISSING_ANSWER_ERROR_TYPE } from '../../domain/fieldSchemas';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFormSelector } from '../../hooks/useFormSelector';
 import { useTheme } from '../../hooks/useTheme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -13,10 +14,12 @@ import { revealErrors } from './revealErrors';
 export function MissingAnswerMessage(): ReactElement | null {
   const { tw } = useTheme();
   const form = useFormContext();
-  const { errors } = useFormState();
-  const message = listFieldErrors(errors).find(
-    ({ type }) => type === MISSING_ANSWER_ERROR_TYPE,
-  )?.message;
+  const message = useFormSelector(
+    form,
+    () =>
+      listFieldErrors(form.getErrors()).find(({ type }) => type === MISSING_ANSWER_ERROR_TYPE)
+        ?.message,
+  );
   useAnnouncement(message);
   if (message === undefined) return null;
   // The negative margins extend the touch target into the footer's padding and gap.

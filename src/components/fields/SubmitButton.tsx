@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 
+import { listFieldErrors } from '../../domain/fieldErrors';
+import { useFormSelector } from '../../hooks/useFormSelector';
 import { Button } from '../Button';
 import { revealErrors } from './revealErrors';
 
@@ -19,9 +21,13 @@ export function SubmitButton<Values extends FieldValues>({
   label,
   onSubmit,
 }: SubmitButtonProps<Values>): ReactElement {
-  const { isValid, isSubmitting } = useFormState({ control: form.control });
+  const { isSubmitting } = useFormState({ control: form.control });
+  // Deferred, so that a submission that ends at once renders no spinner.
+  const isBusy = useDeferredValue(isSubmitting);
+  const isValid = useFormSelector(form, () => listFieldErrors(form.getErrors()).length === 0);
 
   function submitForm(): void {
+    if (isSubmitting) return;
     Keyboard.dismiss();
     void form.handleSubmit(onSubmit)();
   }
@@ -34,12 +40,7 @@ export function SubmitButton<Values extends FieldValues>({
       onPress={isValid ? undefined : () => revealErrors(form)}
       style={isValid ? undefined : STYLES.touchTarget}
     >
-      <Button
-        label={label}
-        isDisabled={!isValid}
-        isBusy={isValid && isSubmitting}
-        onPress={submitForm}
-      />
+      <Button label={label} isDisabled={!isValid} isBusy={isValid && isBusy} onPress={submitForm} />
     </Pressable>
   );
 }

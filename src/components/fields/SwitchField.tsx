@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import {
   useController,
-  type Control,
+  type UseFormReturn,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
@@ -13,7 +13,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 interface SwitchFieldProps<Values extends FieldValues> {
-  control: Control<Values>;
+  form: UseFormReturn<Values>;
   name: FieldPathByValue<Values, boolean>;
   label: string;
   description: string;
@@ -21,14 +21,14 @@ interface SwitchFieldProps<Values extends FieldValues> {
 
 /** The whole card is the switch. A native Switch inside it would be a second, smaller control. */
 export function SwitchField<Values extends FieldValues>({
-  control,
+  form,
   name,
   label,
   description,
 }: SwitchFieldProps<Values>): ReactElement {
   const { tw } = useTheme();
   const isStacked = useIsStacked();
-  const { field } = useController({ control, name });
+  const { field } = useController({ control: form.control, name });
   const isOn: boolean = field.value;
   return (
     <Touchable

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   useController,
-  type Control,
+  type UseFormReturn,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
@@ -11,13 +11,13 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { FONT_FAMILIES, TYPOGRAPHY, type FontWeight } from '../../constants/theme';
 import { useDirection } from '../../hooks/useDirection';
+import { useFormSelector } from '../../hooks/useFormSelector';
 import { useTheme } from '../../hooks/useTheme';
 import { FieldFrame } from './FieldFrame';
 import { InputBox } from './InputBox';
-import { memoizeField } from './memoizeField';
 
 export interface FieldProps<Values extends FieldValues> {
-  control: Control<Values>;
+  form: UseFormReturn<Values>;
   name: FieldPathByValue<Values, string>;
   label: string;
   /** Replaces the label for screen readers, where several fields share one label. */
@@ -44,8 +44,8 @@ const MIN_INPUT_HEIGHT = 50;
 /** Room above and below the line, so that Arabic ascenders and descenders are not clipped. */
 const LINE_CLEARANCE = 16;
 
-export const TextField = memoizeField(function TextField<Values extends FieldValues>({
-  control,
+export function TextField<Values extends FieldValues>({
+  form,
   name,
   label,
   accessibilityLabel = label,
@@ -57,9 +57,9 @@ export const TextField = memoizeField(function TextField<Values extends FieldVal
   weight = 'regular',
   leading,
   trailing,
-  isComplete = (text) => text !== '',
-  transformEdit = (_previousText, text) => text,
-  formatOnBlur = (text) => text,
+  isComplete,
+  transformEdit,
+  formatOnBlur,
 }: TextFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
   const { tw, colors, colorScheme } = useTheme();
@@ -67,15 +67,16 @@ export const TextField = memoizeField(function TextField<Values extends FieldVal
   const { fontScale } = useWindowDimensions();
   const [isEditing, setIsEditing] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error, isTouched },
-    formState: { submitCount },
-  } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = useController({ control: form.control, name }).field;
   const text: string = value;
 
-  const isErrorVisible = isEditing ? isComplete(text) : isTouched || submitCount > 0 || text !== '';
-  const errorMessage = isErrorVisible ? error?.message : undefined;
+  const errorMessage = useFormSelector(form, () => {
+    const { error, isTouched } = form.getFieldState(name);
+    const isErrorVisible = isEditing
+      ? (isComplete?.(text) ?? text !== '')
+      : isTouched || text !== '';
+    return isErrorVisible ? error?.message : undefined;
+  });
   const boxState = isFocused ? 'focused' : 'resting';
   const isNumeric = keyboardType !== 'default';
   const returnKey = isLast ? 'done' : 'next';
@@ -87,11 +88,11 @@ export const TextField = memoizeField(function TextField<Values extends FieldVal
 
   function changeText(editedText: string): void {
     setIsEditing(true);
-    onChange(transformEdit(text, editedText));
+    onChange(transformEdit?.(text, editedText) ?? editedText);
   }
 
   function finishEditing(): void {
-    const formattedText = formatOnBlur(text);
+    const formattedText = formatOnBlur?.(text) ?? text;
     if (formattedText !== text) onChange(formattedText);
     setIsEditing(false);
     setIsFocused(false);
@@ -151,4 +152,4 @@ export const TextField = memoizeField(function TextField<Values extends FieldVal
       </InputBox>
     </FieldFrame>
   );
-});
+}

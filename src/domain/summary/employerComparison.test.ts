@@ -45,7 +45,10 @@ test('a method outside the 2021 law is named as such', () => {
 
 test('causes from both groups are listed separately', () => {
   expect(compareAmounts({ gratuity: 49_500 }).findings).toMatchObject([
-    { title: expect.stringMatching(/common use/), message: expect.stringMatching(/29 February/) },
+    {
+      title: expect.stringMatching(/another common method/),
+      message: expect.stringMatching(/29 February/),
+    },
     { title: expect.stringMatching(/2021 law/), message: expect.stringMatching(/whole years/) },
   ]);
 });

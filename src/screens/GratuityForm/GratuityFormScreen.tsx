@@ -5,6 +5,8 @@ import { CoverageFootnote } from '../../components/CoverageFootnote';
 import { CalculatorForm } from '../../components/fields/CalculatorForm';
 import { EmploymentFields } from '../../components/fields/EmploymentFields';
 import { LabelField } from '../../components/fields/LabelField';
+import { FormScreen } from '../../components/FormScreen';
+import { Header } from '../../components/Header';
 import {
   createEmploymentSchema,
   toEmploymentValues,
@@ -18,11 +20,18 @@ import { toRememberedEmployment } from '../../domain/rememberedInputs';
 import { useFormDefaults } from '../../hooks/useFormDefaults';
 import { useShowResult } from '../../hooks/useShowResult';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps, RootStackParamList } from '../../navigation/routes';
 
-export function GratuityFormScreen({
-  route: { params },
-}: RootScreenProps<'GratuityForm'>): ReactElement {
+export function GratuityFormScreen({ route }: RootScreenProps<'GratuityForm'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormScreen header={<Header title={t('calculationTypes.gratuity')} />}>
+      <GratuityForm params={route.params} />
+    </FormScreen>
+  );
+}
+
+function GratuityForm({ params }: { params: RootStackParamList['GratuityForm'] }): ReactElement {
   const { t } = useTranslation();
   const defaults = useFormDefaults();
   const showResult = useShowResult();
@@ -45,7 +54,7 @@ export function GratuityFormScreen({
   }
 
   return (
-    <CalculatorForm type="gratuity" form={form} onCalculate={showGratuity}>
+    <CalculatorForm form={form} onCalculate={showGratuity}>
       <EmploymentFields defaults={params?.inputs ? null : defaults} />
       <LabelField />
       <CoverageFootnote />

@@ -12,27 +12,27 @@ import { getPeriodStartDate } from './leavePeriod';
 export function LeaveDayFields(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { control } = useFormContext<LeaveFormValues>();
-  const periodStartDate = useWatch({ control, compute: getPeriodStartDate });
+  const form = useFormContext<LeaveFormValues>();
+  const periodStartDate = useWatch({ control: form.control, compute: getPeriodStartDate });
   const date = periodStartDate && formatShortDate(periodStartDate, language);
   return (
     <>
       <DayCountField
-        control={control}
+        form={form}
         name="taken"
         label={date ? t('forms.leave.takenSince', { date }) : t('forms.leave.taken')}
         hint={t('forms.leave.takenHint')}
         allowFraction
       />
       <DayCountField
-        control={control}
+        form={form}
         name="carried"
         label={date ? t('forms.leave.carriedFrom', { date }) : t('forms.leave.carried')}
         hint={t('forms.leave.carriedHint')}
         allowFraction
       />
       <DayCountField
-        control={control}
+        form={form}
         name="unpaidLeaveDays"
         label={date ? t('forms.leave.unpaidSince', { date }) : t('forms.unpaidLeaveDays')}
         hint={t('forms.leave.unpaidHint')}

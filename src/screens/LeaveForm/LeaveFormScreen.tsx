@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { CalculatorForm } from '../../components/fields/CalculatorForm';
 import { DateField } from '../../components/fields/DateField';
+import { FormScreen } from '../../components/FormScreen';
+import { Header } from '../../components/Header';
 import { calculateLeave } from '../../domain/leave';
 import { useFormDefaults } from '../../hooks/useFormDefaults';
 import { useShowResult } from '../../hooks/useShowResult';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps, RootStackParamList } from '../../navigation/routes';
 import { LeaveDayFields } from './LeaveDayFields';
 import {
   createLeaveFormSchema,
@@ -19,7 +21,16 @@ import {
 import { LeavePeriodQuestion } from './LeavePeriodQuestion';
 import { useLeavePrefill } from './useLeavePrefill';
 
-export function LeaveFormScreen({ route: { params } }: RootScreenProps<'LeaveForm'>): ReactElement {
+export function LeaveFormScreen({ route }: RootScreenProps<'LeaveForm'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormScreen header={<Header title={t('calculationTypes.leave')} />}>
+      <LeaveForm params={route.params} />
+    </FormScreen>
+  );
+}
+
+function LeaveForm({ params }: { params: RootStackParamList['LeaveForm'] }): ReactElement {
   const { t } = useTranslation();
   const defaults = useFormDefaults();
   const showResult = useShowResult();
@@ -40,9 +51,9 @@ export function LeaveFormScreen({ route: { params } }: RootScreenProps<'LeaveFor
   }
 
   return (
-    <CalculatorForm type="leave" form={form} onCalculate={showLeave}>
-      <DateField control={form.control} name="startDate" label={t('forms.startDate')} />
-      <DateField control={form.control} name="asOfDate" label={t('forms.asOfDate')} />
+    <CalculatorForm form={form} onCalculate={showLeave}>
+      <DateField form={form} name="startDate" label={t('forms.startDate')} />
+      <DateField form={form} name="asOfDate" label={t('forms.asOfDate')} />
       <LeavePeriodQuestion />
       <LeaveDayFields />
     </CalculatorForm>

@@ -26,14 +26,14 @@ function listPeriodOptions(
 export function LeavePeriodQuestion(): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { control } = useFormContext<LeaveFormValues>();
-  const options = useWatch({ control, compute: listPeriodOptions });
-  const hasDateField = useWatch({ control, compute: isCustomDateAsked });
+  const form = useFormContext<LeaveFormValues>();
+  const options = useWatch({ control: form.control, compute: listPeriodOptions });
+  const hasDateField = useWatch({ control: form.control, compute: isCustomDateAsked });
   if (options.length === 0) return null;
   return (
     <>
       <ChoiceField
-        control={control}
+        form={form}
         name="period"
         label={t('forms.leave.periodQuestion')}
         choices={options.map(({ period, firstDate }) => ({
@@ -45,11 +45,7 @@ export function LeavePeriodQuestion(): ReactElement | null {
         }))}
       />
       {hasDateField && (
-        <DateField
-          control={control}
-          name="leaveYearStartDate"
-          label={t('forms.leave.yearStartDate')}
-        />
+        <DateField form={form} name="leaveYearStartDate" label={t('forms.leave.yearStartDate')} />
       )}
     </>
   );

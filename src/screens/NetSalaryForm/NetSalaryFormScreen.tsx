@@ -5,11 +5,13 @@ import { AmountField } from '../../components/fields/AmountField';
 import { CalculatorForm } from '../../components/fields/CalculatorForm';
 import { FieldGroup } from '../../components/fields/FieldGroup';
 import { LineItemList } from '../../components/fields/LineItemList';
+import { FormScreen } from '../../components/FormScreen';
+import { Header } from '../../components/Header';
 import { calculateNetSalary } from '../../domain/netSalary';
 import { useFormDefaults } from '../../hooks/useFormDefaults';
 import { useShowResult } from '../../hooks/useShowResult';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps, RootStackParamList } from '../../navigation/routes';
 import {
   createNetSalaryFormSchema,
   toNetInputs,
@@ -19,9 +21,16 @@ import {
 } from './netSalaryFormSchema';
 import { PensionFields } from './PensionFields';
 
-export function NetSalaryFormScreen({
-  route: { params },
-}: RootScreenProps<'NetSalaryForm'>): ReactElement {
+export function NetSalaryFormScreen({ route }: RootScreenProps<'NetSalaryForm'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormScreen header={<Header title={t('calculationTypes.net')} />}>
+      <NetSalaryForm params={route.params} />
+    </FormScreen>
+  );
+}
+
+function NetSalaryForm({ params }: { params: RootStackParamList['NetSalaryForm'] }): ReactElement {
   const { t } = useTranslation();
   const defaults = useFormDefaults();
   const showResult = useShowResult();
@@ -29,7 +38,6 @@ export function NetSalaryFormScreen({
     createNetSalaryFormSchema(t),
     toNetSalaryFormValues(defaults, params?.inputs),
   );
-  const { control } = form;
 
   function showNetSalary(values: NetSalaryFormValues): void {
     const inputs = toNetInputs(values);
@@ -41,16 +49,16 @@ export function NetSalaryFormScreen({
   }
 
   return (
-    <CalculatorForm type="net" form={form} onCalculate={showNetSalary}>
+    <CalculatorForm form={form} onCalculate={showNetSalary}>
       <AmountField
-        control={control}
+        form={form}
         name="basic"
         label={t('forms.basicSalary')}
         hint={t('forms.basicSalaryHint')}
       />
-      <AmountField control={control} name="housing" label={t('forms.net.housing')} />
-      <AmountField control={control} name="transport" label={t('forms.net.transport')} />
-      <AmountField control={control} name="other" label={t('forms.net.other')} isLast />
+      <AmountField form={form} name="housing" label={t('forms.net.housing')} />
+      <AmountField form={form} name="transport" label={t('forms.net.transport')} />
+      <AmountField form={form} name="other" label={t('forms.net.other')} isLast />
       <PensionFields />
       <FieldGroup
         title={t('forms.net.deductionsTitle')}

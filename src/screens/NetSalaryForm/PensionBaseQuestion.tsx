@@ -12,9 +12,9 @@ import { getPensionBaseAmounts, type NetSalaryFormValues } from './netSalaryForm
 export function PensionBaseQuestion(): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { control } = useFormContext<NetSalaryFormValues>();
-  const amounts = useWatch({ control, compute: getPensionBaseAmounts });
-  const rules = PENSION_SCHEME_RULES[useWatch({ control, name: 'pensionScheme' })];
+  const form = useFormContext<NetSalaryFormValues>();
+  const amounts = useWatch({ control: form.control, compute: getPensionBaseAmounts });
+  const rules = PENSION_SCHEME_RULES[useWatch({ control: form.control, name: 'pensionScheme' })];
   if (!amounts) return null;
 
   const limits = {
@@ -23,7 +23,7 @@ export function PensionBaseQuestion(): ReactElement | null {
   };
   return (
     <ChoiceField
-      control={control}
+      form={form}
       name="pensionBase"
       label={t('forms.pension.baseQuestion')}
       hint={t('forms.pension.baseHint')}

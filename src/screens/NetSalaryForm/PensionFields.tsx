@@ -10,12 +10,12 @@ import { PensionSchemeField } from './PensionSchemeField';
 
 export function PensionFields(): ReactElement {
   const { t } = useTranslation();
-  const { control } = useFormContext<NetSalaryFormValues>();
-  const isPensionOn = useWatch({ control, name: 'pensionOn' });
+  const form = useFormContext<NetSalaryFormValues>();
+  const isPensionOn = useWatch({ control: form.control, name: 'pensionOn' });
   return (
     <>
       <SwitchField
-        control={control}
+        form={form}
         name="pensionOn"
         label={t('forms.pension.title')}
         description={t('forms.pension.description')}
@@ -24,7 +24,7 @@ export function PensionFields(): ReactElement {
         <>
           <PensionSchemeField />
           <PercentageField
-            control={control}
+            form={form}
             name="pensionRate"
             label={t('forms.pension.rate')}
             hint={t('forms.pension.rateHint')}

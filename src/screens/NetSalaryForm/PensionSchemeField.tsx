@@ -23,9 +23,7 @@ export function PensionSchemeField(): ReactElement {
   function chooseScheme(scheme: PensionScheme): void {
     field.onChange(scheme);
     setValue('isSchemeChosen', true);
-    setValue('pensionRate', formatNumber(PENSION_SCHEME_RULES[scheme].rate), {
-      shouldValidate: true,
-    });
+    setValue('pensionRate', formatNumber(PENSION_SCHEME_RULES[scheme].rate));
   }
 
   return (

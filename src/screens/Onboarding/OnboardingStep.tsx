@@ -35,7 +35,10 @@ export function OnboardingStep({
         {STEP_NUMBERS.map((number) => (
           <View
             key={number}
-            style={tw`h-1.5 rounded-full ${number === stepNumber ? 'w-5.5 bg-primary' : 'w-1.5 bg-inputBorder'}`}
+            style={tw.style(
+              'h-1.5 rounded-full',
+              number === stepNumber ? 'w-5.5 bg-primary' : 'w-1.5 bg-inputBorder',
+            )}
           />
         ))}
       </View>

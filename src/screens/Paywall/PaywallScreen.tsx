@@ -21,7 +21,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const { t } = useTranslation();
   const isStacked = useIsStacked();
   const { status: plansStatus, plans, isLoading, loadPlans } = usePlans();
-  const { status, buyPlan, restorePurchases } = useCheckout();
+  const { status, buyPlan, restorePurchases } = useCheckout({ shouldToastFailures: isStacked });
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>('yearly');
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
   const isUnavailable = plansStatus === 'offline' || plansStatus === 'noAnswer';
@@ -61,7 +61,8 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
       header={<Header dismissal="close" trailing={restoreButton} />}
       footer={
         <Footer>
-          <PurchaseNotice status={status} />
+          {/* With large text a lasting notice would leave too little room to choose a plan. */}
+          {(!isStacked || status === 'pending') && <PurchaseNotice status={status} />}
           {renderAction()}
         </Footer>
       }

@@ -14,7 +14,7 @@ export interface Checkout {
 }
 
 /** The Paywall's store requests. It confirms and goes back once premium starts, by any route. */
-export function useCheckout(): Checkout {
+export function useCheckout({ shouldToastFailures }: { shouldToastFailures: boolean }): Checkout {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showSuccess, showError } = useFeedback();
@@ -34,15 +34,22 @@ export function useCheckout(): Checkout {
 
   /** The store can answer after the user has closed the Paywall. */
   function reportLateOutcome(outcome: PurchaseStatus | null): void {
-    if (navigation.isFocused() || hasConfirmedRef.current) return;
+    if (hasConfirmedRef.current) return;
     if (outcome === 'purchased') showSuccess(t('premium.unlocked'));
     else if (outcome === 'restored') showSuccess(t('premium.restored'));
     else if (outcome === 'failed') showError(t('premium.notices.failed'));
   }
 
+  function reportOutcome(outcome: PurchaseStatus | null): void {
+    const hasFailed =
+      outcome === 'failed' || outcome === 'nothingToRestore' || outcome === 'unavailable';
+    if (!navigation.isFocused()) reportLateOutcome(outcome);
+    else if (shouldToastFailures && hasFailed) showError(t(`premium.notices.${outcome}`));
+  }
+
   return {
     status,
-    buyPlan: (planId) => void buyPlan(planId).then(reportLateOutcome),
-    restorePurchases: () => void restorePurchases().then(reportLateOutcome),
+    buyPlan: (planId) => void buyPlan(planId).then(reportOutcome),
+    restorePurchases: () => void restorePurchases().then(reportOutcome),
   };
 }

@@ -26,7 +26,7 @@ export function DayOfMonthField({
   const schedule = { dueDate: null, dayOfMonth: field.value };
   const date = formatLongDate(getNextDueDate(schedule, today), language);
   const hintLines = [
-    `${t('reminders.editor.nextPayDay', { date })} · ${describeDaysLeft(getDaysLeft(schedule, today), t)}`,
+    `${t('reminders.editor.nextPayDay', { date })} · ${describeDaysLeft('salary', getDaysLeft(schedule, today), t)}`,
     field.value > MIN_MONTH_DAYS && t('reminders.editor.shortMonths'),
   ];
   return (

@@ -43,10 +43,10 @@ export function DueDateFields({ form, type, storedDueDate }: DueDateFieldsProps)
   return (
     <>
       <DateField
-        control={form.control}
+        form={form}
         name="dueDate"
         label={t(isDocumentType(type) ? 'reminders.editor.expiryDate' : 'reminders.editor.dueDate')}
-        describeDate={(date) => describeDaysLeft(getDayDifference(today, date), t)}
+        describeDate={(date) => describeDaysLeft(type, getDayDifference(today, date), t)}
         isLast
       />
       {isRenewing && storedDueDate !== null && <RenewalCard form={form} baseDate={storedDueDate} />}

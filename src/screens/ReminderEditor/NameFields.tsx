@@ -1,6 +1,6 @@
 import User from 'lucide-react-native/icons/user';
 import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,18 +17,18 @@ import { getInitialTitle, type ReminderFormValues } from './reminderFormSchema';
 const MAX_SUGGESTION_COUNT = 4;
 
 interface NameFieldsProps {
-  control: Control<ReminderFormValues>;
+  form: UseFormReturn<ReminderFormValues>;
   type: ReminderType;
 }
 
 /** The reminder's title and person, with the people of other reminders as suggestions. */
-export function NameFields({ control, type }: NameFieldsProps): ReactElement {
+export function NameFields({ form, type }: NameFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const isStacked = useIsStacked();
   const { reminders } = useStores();
   const [names] = useState(() => listPersonNames(reminders.getState().reminders).sort());
-  const { field } = useController({ control, name: 'person' });
+  const { field } = useController({ control: form.control, name: 'person' });
   const suggestions = suggestPersonNames(names, field.value).slice(0, MAX_SUGGESTION_COUNT);
   const columnStyle = !isStacked && tw`flex-1`;
   return (
@@ -36,7 +36,7 @@ export function NameFields({ control, type }: NameFieldsProps): ReactElement {
       <View style={isStacked ? tw`gap-4` : tw`flex-row gap-3`}>
         <View style={columnStyle}>
           <TextField
-            control={control}
+            form={form}
             name="title"
             label={t('reminders.editor.title')}
             placeholder={getInitialTitle(type, t) || t('reminders.editor.titlePlaceholder')}
@@ -44,7 +44,7 @@ export function NameFields({ control, type }: NameFieldsProps): ReactElement {
         </View>
         <View style={columnStyle}>
           <TextField
-            control={control}
+            form={form}
             name="person"
             label={t('reminders.editor.person')}
             placeholder={t('reminders.list.me')}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { LeadingIcon } from '../../components/LeadingIcon';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { NOTIFICATION_HOUR } from '../../constants/reminders';
@@ -22,6 +22,8 @@ export function NextAlertCard({
 }: {
   control: Control<ReminderFormValues>;
 }): ReactElement | null {
+  // The alerts depend on the current time, so the React Compiler must not cache them.
+  'use no memo';
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { clock } = useServices();
@@ -57,7 +59,7 @@ export function NextAlertCard({
   ].filter(Boolean);
   return (
     <Card accessible style={tw`flex-row items-start`}>
-      <Icon icon={BellRing} color="primary" />
+      <LeadingIcon icon={BellRing} size={22} textVariant="body" color="primary" />
       <View style={tw`flex-1 gap-0.5`}>
         <Text weight="medium">
           {t('reminders.alerts.next', {

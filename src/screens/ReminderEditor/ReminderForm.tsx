@@ -2,15 +2,13 @@ import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DiscardConfirmation } from '../../components/fields/DiscardConfirmation';
 import { SubmitButton } from '../../components/fields/SubmitButton';
-import { FormScreen } from '../../components/FormScreen';
-import { Header } from '../../components/Header';
+import { FormBody } from '../../components/FormBody';
 import type { Reminder } from '../../domain/reminder';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { RootScreenProps } from '../../navigation/routes';
 import { DayOfMonthField } from './DayOfMonthField';
-import { DeleteReminderButton } from './DeleteReminderButton';
-import { DiscardConfirmation } from './DiscardConfirmation';
 import { DueDateFields } from './DueDateFields';
 import { NameFields } from './NameFields';
 import { NextAlertCard } from './NextAlertCard';
@@ -18,18 +16,21 @@ import { OffsetsField } from './OffsetsField';
 import { createReminderFormSchema, setDueDate, toReminderFormValues } from './reminderFormSchema';
 import { ResidencyOfferSheet } from './ResidencyOfferSheet';
 import { TypeField } from './TypeField';
-import { useCloseEditor } from './useCloseEditor';
 import { useSaveReminder } from './useSaveReminder';
 
 interface ReminderFormProps extends RootScreenProps<'ReminderEditor'> {
   /** Undefined for a new reminder. */
   storedReminder: Reminder | undefined;
+  isClosing: boolean;
+  onSaved: () => void;
 }
 
 export function ReminderForm({
   navigation,
   route,
   storedReminder,
+  isClosing,
+  onSaved,
 }: ReminderFormProps): ReactElement {
   const { initialValues = {}, scannedDate } = route.params;
   const { t } = useTranslation();
@@ -39,9 +40,8 @@ export function ReminderForm({
   );
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
-  const { isClosing, closeEditor } = useCloseEditor();
   const { saveValues, residencyOffer, acceptResidencyOffer, declineResidencyOffer } =
-    useSaveReminder(storedReminder?.id, closeEditor);
+    useSaveReminder(storedReminder?.id, onSaved);
 
   useEffect(() => {
     if (scannedDate === undefined) return;
@@ -50,22 +50,9 @@ export function ReminderForm({
   }, [form, navigation, scannedDate]);
 
   return (
-    <FormScreen
-      header={
-        <Header
-          title={t(storedReminder ? 'reminders.editor.editTitle' : 'reminders.editor.newTitle')}
-          dismissal="close"
-          trailing={
-            storedReminder && (
-              <DeleteReminderButton reminder={storedReminder} onDeleted={closeEditor} />
-            )
-          }
-        />
-      }
-      action={<SubmitButton form={form} label={t('common.save')} onSubmit={saveValues} />}
-    >
+    <FormBody action={<SubmitButton form={form} label={t('common.save')} onSubmit={saveValues} />}>
       <TypeField form={form} type={type} />
-      <NameFields control={control} type={type} />
+      <NameFields form={form} type={type} />
       {type === 'salary' ? (
         <DayOfMonthField control={control} />
       ) : (
@@ -85,6 +72,6 @@ export function ReminderForm({
           onDecline={declineResidencyOffer}
         />
       )}
-    </FormScreen>
+    </FormBody>
   );
 }

@@ -12,6 +12,7 @@ import { formatLongDate } from '../../domain/formatDate';
 import { parseDate } from '../../domain/parseDate';
 import { getValueOrNull } from '../../domain/parseResult';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsStacked } from '../../hooks/useIsStacked';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
 import { setDueDate, type ReminderFormValues } from './reminderFormSchema';
@@ -27,6 +28,7 @@ export function RenewalCard({ form, baseDate }: RenewalCardProps): ReactElement 
   const { t } = useTranslation();
   const { tw } = useTheme();
   const language = useLanguage();
+  const isStacked = useIsStacked();
   const dueDate = getValueOrNull(parseDate(useWatch({ control: form.control, name: 'dueDate' })));
   const title = t('reminders.renewal.title');
   useAnnouncement(title);
@@ -40,7 +42,10 @@ export function RenewalCard({ form, baseDate }: RenewalCardProps): ReactElement 
           {RENEWAL_YEAR_COUNTS.map((count) => {
             const renewedDate = addYears(baseDate, count);
             return (
-              <View key={count} style={tw`min-w-[48%] max-w-full grow`}>
+              <View
+                key={count}
+                style={tw.style('max-w-full grow', isStacked ? 'min-w-[48%]' : 'basis-[48%]')}
+              >
                 <Chip
                   role="radio"
                   label={t('reminders.renewal.extension', {

@@ -31,7 +31,6 @@ export function TypeField({ form, type }: TypeFieldProps): ReactElement {
     }
     form.setValue('offsets', adaptOffsets(offsets, type, selectedType), options);
     form.setValue('type', selectedType, options);
-    void form.trigger();
   }
 
   return (

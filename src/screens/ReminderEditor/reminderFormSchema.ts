@@ -62,7 +62,7 @@ export function toReminderFormValues(fields: Partial<Reminder>, t: TFunction): R
 }
 
 export function setDueDate(form: UseFormReturn<ReminderFormValues>, date: string): void {
-  form.setValue('dueDate', formatNumericDate(date), { shouldDirty: true, shouldValidate: true });
+  form.setValue('dueDate', formatNumericDate(date), { shouldDirty: true });
 }
 
 /** Null while the due date does not parse. */

@@ -28,7 +28,10 @@ export function FreeReminderCount({
           {Array.from({ length: FREE_REMINDER_LIMIT }, (_, index) => (
             <View
               key={index}
-              style={tw`h-1.5 w-7 rounded-full ${index < reminderCount ? 'bg-primary' : 'bg-border'}`}
+              style={tw.style(
+                'h-1.5 w-7 rounded-full',
+                index < reminderCount ? 'bg-primary' : 'bg-border',
+              )}
             />
           ))}
         </View>

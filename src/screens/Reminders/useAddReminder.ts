@@ -14,10 +14,11 @@ export function useAddReminder(): (initialValues: InitialValues) => void {
   const { showWriteError } = useFeedback();
   const findReachedLimit = useReminders((state) => state.findReachedLimit);
 
-  return function addReminder(initialValues) {
+  const addReminder = (initialValues: InitialValues): void => {
     const reachedLimit = findReachedLimit();
     if (reachedLimit === 'limitReached') openPaywall('reminders', () => addReminder(initialValues));
     else if (reachedLimit === 'storageFull') showWriteError(reachedLimit);
     else navigation.navigate('ReminderEditor', { initialValues });
   };
+  return addReminder;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
+import { LeadingIcon } from '../../components/LeadingIcon';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -12,7 +12,7 @@ export function CitationList({ citations }: { citations: string[] }): ReactEleme
   const { tw } = useTheme();
   return (
     <View style={tw`flex-row items-start gap-2`}>
-      <Icon icon={Scale} size={18} color="textMuted" />
+      <LeadingIcon icon={Scale} color="textMuted" />
       <View style={tw`flex-1 gap-1`}>
         <Text variant="caption" weight="medium">
           {t('results.law.title')}

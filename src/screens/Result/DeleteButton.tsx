@@ -13,7 +13,12 @@ export function DeleteButton({ calculation }: { calculation: Calculation }): Rea
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <IconButton icon={Trash} label={t('results.delete')} onPress={() => setIsConfirming(true)} />
+      <IconButton
+        icon={Trash}
+        color="error"
+        label={t('results.delete')}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <DeleteCalculationSheet
           calculation={calculation}

@@ -1,9 +1,9 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Deferred } from '../../components/Deferred';
 import { Footnote } from '../../components/Footnote';
 import { Header } from '../../components/Header';
+import { IncrementalMount } from '../../components/IncrementalMount';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { buildResultSummary } from '../../domain/resultSummary';
@@ -46,15 +46,15 @@ export function ResultScreen({ route }: RootScreenProps<'Result'>): ReactElement
       {summary.notices.map((notice) => (
         <Notice key={notice.title} {...notice} />
       ))}
-      <BreakdownCard rows={summary.rows} />
-      <Footnote message={summary.disclaimer} />
-      <Deferred>
+      <IncrementalMount initialCount={0} batchSize={2}>
+        <BreakdownCard rows={summary.rows} />
+        <Footnote message={summary.disclaimer} />
         <ResultDetails
-          calculation={calculation}
+          calculation={shownCalculation}
           summary={summary}
           onApplyEmployerAmounts={updateEmployerAmounts}
         />
-      </Deferred>
+      </IncrementalMount>
     </Screen>
   );
 }

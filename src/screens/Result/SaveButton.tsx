@@ -2,21 +2,16 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
 
 import { Button, type ButtonProps } from '../../components/Button';
-import { SubmitButton } from '../../components/fields/SubmitButton';
-import { TextField } from '../../components/fields/TextField';
-import { Sheet } from '../../components/Sheet';
 import type { Calculation } from '../../domain/calculation';
 import { getCalculationLabel } from '../../domain/calculationLabel';
-import { createNameSchema } from '../../domain/fieldSchemas';
 import { normalizeName } from '../../domain/fieldText';
 import { useCalculations } from '../../hooks/storeSelectors';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useOpenPaywall } from '../../hooks/useOpenPaywall';
 import { useServices } from '../../hooks/useServices';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { LabelSheet } from './LabelSheet';
 
 interface SaveButtonProps extends Pick<ButtonProps, 'style'> {
   calculation: Calculation;
@@ -31,10 +26,8 @@ export function SaveButton({ calculation, isSaved, style }: SaveButtonProps): Re
   const saveCalculation = useCalculations((state) => state.saveCalculation);
   const findReachedLimit = useCalculations((state) => state.findReachedLimit);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // The form outlives the sheet, so the typed label survives a closed sheet.
-  const form = useValidatedForm(object({ label: createNameSchema(t) }), {
-    label: getCalculationLabel(calculation, t),
-  });
+  // Held here, so that the typed label survives a closed sheet.
+  const [labelText, setLabelText] = useState(() => getCalculationLabel(calculation, t));
   // The other types' forms have a label field.
   const shouldAskForLabel = calculation.type === 'net' || calculation.type === 'leave';
 
@@ -52,10 +45,16 @@ export function SaveButton({ calculation, isSaved, style }: SaveButtonProps): Re
     }
   }
 
-  function submitLabel(values: { label: string }): Promise<void> {
-    const label = normalizeName(values.label);
+  function submitLabel(text: string): Promise<void> {
+    setLabelText(text);
+    const label = normalizeName(text);
     const defaultLabel = getCalculationLabel({ ...calculation, label: '' }, t);
     return saveWithLabel(label === defaultLabel ? '' : label);
+  }
+
+  function closeSheet(text: string): void {
+    setLabelText(text);
+    setIsSheetOpen(false);
   }
 
   function requestSave(): void {
@@ -78,19 +77,7 @@ export function SaveButton({ calculation, isSaved, style }: SaveButtonProps): Re
         style={style}
       />
       {isSheetOpen && (
-        <Sheet
-          title={t('results.labelSheetTitle')}
-          onClose={() => setIsSheetOpen(false)}
-          footer={<SubmitButton form={form} label={t('common.save')} onSubmit={submitLabel} />}
-        >
-          <TextField
-            control={form.control}
-            name="label"
-            label={t('forms.label')}
-            hint={t('results.labelHint')}
-            isLast
-          />
-        </Sheet>
+        <LabelSheet initialText={labelText} onSubmit={submitLabel} onClose={closeSheet} />
       )}
     </>
   );

@@ -55,7 +55,10 @@ export function CameraControls({
         aria-label={t('scanner.torch')}
         aria-checked={isTorchOn}
         onPress={() => onToggleTorch()}
-        style={tw`h-12 w-12 items-center justify-center rounded-full ${isTorchOn ? 'bg-text' : 'bg-border'}`}
+        style={tw.style(
+          'h-12 w-12 items-center justify-center rounded-full',
+          isTorchOn ? 'bg-text' : 'bg-border',
+        )}
       >
         <Icon icon={Flashlight} color={isTorchOn ? 'background' : 'text'} />
       </Touchable>

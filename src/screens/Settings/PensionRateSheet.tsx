@@ -48,7 +48,7 @@ export function PensionRateSheet({ rate, onClose }: PensionRateSheetProps): Reac
   return (
     <Sheet title={t('settings.pensionRate')} onClose={onClose}>
       <PercentageField
-        control={form.control}
+        form={form}
         name="rate"
         label={t('settings.pensionRateLabel')}
         hint={t('settings.pensionRateHint')}

@@ -8,12 +8,12 @@ import { hasUnservedNotice, type SettlementFormValues } from './settlementFormSc
 
 export function NoticePayerQuestion(): ReactElement | null {
   const { t } = useTranslation();
-  const { control } = useFormContext<SettlementFormValues>();
-  const isAsked = useWatch({ control, compute: hasUnservedNotice });
+  const form = useFormContext<SettlementFormValues>();
+  const isAsked = useWatch({ control: form.control, compute: hasUnservedNotice });
   if (!isAsked) return null;
   return (
     <ChoiceField
-      control={control}
+      form={form}
       name="noticePayer"
       label={t('forms.settlement.noticePayerQuestion')}
       choices={NOTICE_PAYERS.map((payer) => ({

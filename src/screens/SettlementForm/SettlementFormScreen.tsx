@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CoverageFootnote } from '../../components/CoverageFootnote';
-import { Deferred } from '../../components/Deferred';
 import { AmountField } from '../../components/fields/AmountField';
 import { CalculatorForm } from '../../components/fields/CalculatorForm';
 import { DayCountField } from '../../components/fields/DayCountField';
@@ -10,13 +9,16 @@ import { EmploymentFields } from '../../components/fields/EmploymentFields';
 import { FieldGroup } from '../../components/fields/FieldGroup';
 import { LabelField } from '../../components/fields/LabelField';
 import { LineItemList } from '../../components/fields/LineItemList';
+import { FormScreen } from '../../components/FormScreen';
+import { Header } from '../../components/Header';
+import { IncrementalMount } from '../../components/IncrementalMount';
 import { normalizeName } from '../../domain/fieldText';
 import { splitAllowanceTotal, toRememberedEmployment } from '../../domain/rememberedInputs';
 import { calculateSettlement } from '../../domain/settlement';
 import { useFormDefaults } from '../../hooks/useFormDefaults';
 import { useShowResult } from '../../hooks/useShowResult';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootScreenProps, RootStackParamList } from '../../navigation/routes';
 import { NoticePayerQuestion } from './NoticePayerQuestion';
 import {
   createSettlementFormSchema,
@@ -27,9 +29,20 @@ import {
 
 const LINE_ITEM_LIST_NAMES = ['additions', 'deductions'] as const;
 
-export function SettlementFormScreen({
-  route: { params },
-}: RootScreenProps<'SettlementForm'>): ReactElement {
+export function SettlementFormScreen({ route }: RootScreenProps<'SettlementForm'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormScreen header={<Header title={t('calculationTypes.settlement')} />}>
+      <SettlementForm params={route.params} />
+    </FormScreen>
+  );
+}
+
+function SettlementForm({
+  params,
+}: {
+  params: RootStackParamList['SettlementForm'];
+}): ReactElement {
   const { t } = useTranslation();
   const defaults = useFormDefaults();
   const showResult = useShowResult();
@@ -37,7 +50,6 @@ export function SettlementFormScreen({
     createSettlementFormSchema(t),
     toSettlementFormValues(defaults, params?.inputs, params?.label),
   );
-  const { control } = form;
 
   function showSettlement(values: SettlementFormValues): void {
     const inputs = toSettlementInputs(values);
@@ -54,13 +66,13 @@ export function SettlementFormScreen({
   }
 
   return (
-    <CalculatorForm type="settlement" form={form} onCalculate={showSettlement}>
+    <CalculatorForm form={form} onCalculate={showSettlement}>
       <FieldGroup title={t('forms.settlement.jobTitle')} isFirst>
         <EmploymentFields
           defaults={params?.inputs ? null : defaults}
           allowanceField={
             <AmountField
-              control={control}
+              form={form}
               name="monthlyAllowanceTotal"
               label={t('forms.settlement.allowanceTotal')}
               hint={t('forms.settlement.allowanceTotalHint')}
@@ -68,17 +80,17 @@ export function SettlementFormScreen({
           }
         />
       </FieldGroup>
-      <Deferred>
+      <IncrementalMount initialCount={0} batchSize={2}>
         <FieldGroup title={t('forms.settlement.owedTitle')}>
           <DayCountField
-            control={control}
+            form={form}
             name="unusedLeaveDays"
             label={t('forms.settlement.unusedLeaveDays')}
             hint={t('forms.settlement.unusedLeaveDaysHint')}
             allowFraction
           />
           <DayCountField
-            control={control}
+            form={form}
             name="unpaidSalaryDays"
             label={t('forms.settlement.unpaidSalaryDays')}
             hint={t('forms.settlement.unpaidSalaryDaysHint')}
@@ -87,7 +99,7 @@ export function SettlementFormScreen({
         </FieldGroup>
         <FieldGroup title={t('forms.settlement.noticeTitle')}>
           <DayCountField
-            control={control}
+            form={form}
             name="unservedNoticeDays"
             label={t('forms.settlement.unservedNoticeDays')}
             hint={t('forms.settlement.unservedNoticeDaysHint')}
@@ -108,7 +120,7 @@ export function SettlementFormScreen({
           <LabelField />
           <CoverageFootnote />
         </FieldGroup>
-      </Deferred>
+      </IncrementalMount>
     </CalculatorForm>
   );
 }

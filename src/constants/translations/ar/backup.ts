@@ -28,7 +28,7 @@ export const backup: TranslationOf<typeof english> = {
     excludedCount: 'المستبعد: {{number}}',
     inputsAdded: 'مشمولة',
     inputsAddedMessage: 'الراتب وتاريخ بدء العمل',
-    inputsKeptMessage: 'تبقى أرقام هذا الهاتف',
+    inputsKeptMessage: 'تبقى بياناتك الحالية',
     nothingNew: 'لا جديد في هذه النسخة لإضافته.',
     nothingOverwritten: 'لن يُستبدل أو يُحذف أي شيء موجود على هذا الهاتف.',
     freeLimitTitle: 'بعض العناصر يتطلب بريميوم',
@@ -49,7 +49,7 @@ export const backup: TranslationOf<typeof english> = {
       message: 'هذا ملف من نوع آخر. اختر ملف النسخة الاحتياطية الأصلي.',
     },
     notBackup: {
-      title: 'هذا الملف ليس نسخة من «مستحق»',
+      title: 'هذا الملف ليس نسخة احتياطية من «مستحق»',
       message: 'اختر الملف الذي يبدأ اسمه هكذا:\n\u2066mustahaq-backup\u2069',
     },
     damaged: {
@@ -62,7 +62,7 @@ export const backup: TranslationOf<typeof english> = {
     },
     tooLarge: {
       title: 'حجم الملف يتجاوز 5 ميغابايت',
-      message: 'نسخ «مستحق» أصغر من ذلك دائماً. تأكد أنك اخترت الملف الصحيح.',
+      message: 'النسخ الاحتياطية أصغر من ذلك دائماً. تأكد أنك اخترت الملف الصحيح.',
     },
     readFailed: {
       title: 'تعذّر فتح الملف',

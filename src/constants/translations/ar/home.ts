@@ -19,7 +19,7 @@ export const home: TranslationOf<typeof english> = {
   capped: 'بلغت الحد الأقصى القانوني',
   endedUnderOneYear: 'الخدمة أقل من سنة',
   salary: 'الأساسي {{amount}} درهم',
-  started: 'منذ {{date}}',
+  started: 'بدأ العمل في {{date}}',
   starts: 'يبدأ العمل في {{date}}',
   unpaidDays_zero: '{{count}} يوم بدون أجر',
   unpaidDays_one: 'يوم واحد بدون أجر',

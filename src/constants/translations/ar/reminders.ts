@@ -3,7 +3,7 @@ import type { TranslationOf } from '../translationOf';
 
 export const reminders: TranslationOf<typeof english> = {
   add: 'إضافة تذكير',
-  scanId: 'مسح الهوية',
+  scanId: 'تصوير الهوية',
   types: {
     emiratesId: 'الهوية الإماراتية',
     residency: 'الإقامة',
@@ -25,12 +25,18 @@ export const reminders: TranslationOf<typeof english> = {
   daysLeft_few: 'بعد {{formattedCount}} أيام',
   daysLeft_many: 'بعد {{formattedCount}} يوماً',
   daysLeft_other: 'بعد {{formattedCount}} يوم',
-  daysOverdue_zero: 'انتهت اليوم',
-  daysOverdue_one: 'انتهت أمس',
-  daysOverdue_two: 'انتهت منذ يومين',
-  daysOverdue_few: 'انتهت منذ {{formattedCount}} أيام',
-  daysOverdue_many: 'انتهت منذ {{formattedCount}} يوماً',
-  daysOverdue_other: 'انتهت منذ {{formattedCount}} يوم',
+  daysExpired_zero: 'انتهت اليوم',
+  daysExpired_one: 'انتهت أمس',
+  daysExpired_two: 'انتهت منذ يومين',
+  daysExpired_few: 'انتهت منذ {{formattedCount}} أيام',
+  daysExpired_many: 'انتهت منذ {{formattedCount}} يوماً',
+  daysExpired_other: 'انتهت منذ {{formattedCount}} يوم',
+  daysOverdue_zero: 'فات اليوم',
+  daysOverdue_one: 'فات أمس',
+  daysOverdue_two: 'فات منذ يومين',
+  daysOverdue_few: 'فات منذ {{formattedCount}} أيام',
+  daysOverdue_many: 'فات منذ {{formattedCount}} يوماً',
+  daysOverdue_other: 'فات منذ {{formattedCount}} يوم',
   shortValidity: 'لن تكفي صلاحيته عند تجديد الإقامة (يلزم أكثر من {{dayCount}} يوماً). جدّده أولاً.',
   list: {
     emptyTitle: 'لن يفوتك أي تجديد',
@@ -86,7 +92,7 @@ export const reminders: TranslationOf<typeof english> = {
     allPassedMessage: 'فاتت كل تنبيهات هذا التاريخ، وسيبقى التذكير في قائمتك.',
   },
   renewal: {
-    action: 'جدّدتها؟ حدّث التاريخ',
+    action: 'تم التجديد؟',
     title: 'ما مدة التجديد؟',
     message: 'تُحسب المدة من {{date}}. إن اختلف التاريخ الجديد فاكتبه أعلاه.',
     extension: '{{duration}}',
@@ -106,12 +112,6 @@ export const reminders: TranslationOf<typeof english> = {
     message: 'سيُحذف تذكير «{{title}}» وتُلغى تنبيهاته.',
     deleted: 'تم حذف التذكير',
   },
-  discard: {
-    title: 'تجاهل التغييرات؟',
-    message: 'لم يُحفظ ما أدخلته هنا بعد.',
-    confirm: 'تجاهل التغييرات',
-    cancel: 'متابعة التعديل',
-  },
   missing: {
     title: 'هذا التذكير لم يعد موجوداً',
     message: 'تم حذفه، ولن تصلك تنبيهاته بعد الآن.',
@@ -122,14 +122,15 @@ export const reminders: TranslationOf<typeof english> = {
       title: 'أبقِ التذكيرات مفعّلة',
       subtitle: 'يوقف أندرويد التطبيقات غير المستخدمة',
       message: 'يوقف أندرويد أي تطبيق لم تفتحه بضعة أشهر، فتتوقف تنبيهاته.',
-      instruction: 'في إعدادات «مستحق»، عطّل خيار «إيقاف نشاط التطبيق مؤقتاً عند عدم استخدامه».',
+      instruction:
+        'في صفحة «مستحق» بإعدادات الهاتف، عطّل خيار «إيقاف نشاط التطبيق مؤقتاً عند عدم استخدامه».',
       footnote: 'وللاحتياط، يطلب منك «مستحق» فتحه بعد {{dayCount}} يوماً من آخر استخدام.',
     },
     exactAlarms: {
       title: 'تنبيهات في موعدها',
       subtitle: 'اسمح بالمنبّهات والتذكيرات',
       message: 'قد يؤخّر أندرويد التنبيه حتى ساعة لتوفير البطارية.',
-      instruction: 'في إعدادات «مستحق»، افتح «المنبّهات والتذكيرات» واسمح بها.',
+      instruction: 'في صفحة «مستحق» بإعدادات الهاتف، افتح «المنبّهات والتذكيرات» واسمح بها.',
       footnote: 'إن لم تجد هذا الخيار في هاتفك، فالتنبيهات تصل في موعدها أصلاً.',
     },
   },

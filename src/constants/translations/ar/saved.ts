@@ -15,6 +15,6 @@ export const saved: TranslationOf<typeof english> = {
   unreadableTitle_other: 'تعذّرت قراءة {{count}} نتيجة',
   unreadableMessage: 'لم يُحذف شيء، وبقية بياناتك سليمة. قد يحلّ تحديث التطبيق المشكلة.',
   deleteTitle: 'حذف هذه النتيجة المحفوظة؟',
-  deleteMessage: 'ستُحذف «{{label}}» من هذا الهاتف، ولا يمكن التراجع عن ذلك.',
+  deleteMessage: 'ستُحذف نتيجة «{{label}}» من هذا الهاتف، ولا يمكن التراجع عن ذلك.',
   deleted: 'تم حذف النتيجة',
 };

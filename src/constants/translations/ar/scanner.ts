@@ -2,7 +2,7 @@ import type { scanner as english } from '../en/scanner';
 import type { TranslationOf } from '../translationOf';
 
 export const scanner: TranslationOf<typeof english> = {
-  title: 'مسح الهوية',
+  title: 'تصوير الهوية',
   framingTitle: 'ضع البطاقة داخل الإطار',
   framingMessage: 'أظهِر تاريخ انتهاء الهوية أو الإقامة أو الجواز.',
   readingTitle: 'تجري قراءة التواريخ',
@@ -10,13 +10,13 @@ export const scanner: TranslationOf<typeof english> = {
   takePhoto: 'التقاط صورة',
   torch: 'الإضاءة',
   typeDate: 'كتابة التاريخ',
-  scanAgain: 'إعادة المسح',
+  scanAgain: 'إعادة التصوير',
   useDate: 'اعتماد التاريخ',
   datesFound: 'التواريخ المقروءة',
   confirmTitle: 'هل هذا تاريخ الانتهاء؟',
   confirmMessage: 'طابِقه مع وثيقتك قبل اعتماده.',
   chooseTitle: 'ما تاريخ الانتهاء؟',
-  chooseMessage: 'لم نتمكّن من تحديده. اختره من القائمة، أو امسح الوجه الآخر إن لم تجده.',
+  chooseMessage: 'لم نتمكّن من تحديده. اختره من القائمة، أو صوّر الوجه الآخر إن لم تجده.',
   expiryDate: 'تاريخ الانتهاء',
   likelyExpiry: 'الأرجح',
   pastDate: 'تاريخ مضى',
@@ -35,7 +35,7 @@ export const scanner: TranslationOf<typeof english> = {
         'جرّب الوجه الآخر، فتاريخ الانتهاء في الهويات الإماراتية القديمة على ظهر البطاقة فقط. واحرص على إضاءة جيدة دون انعكاس.',
     },
     recognizerUnavailable: {
-      title: 'المسح غير جاهز بعد',
+      title: 'قراءة الصور غير جاهزة بعد',
       message:
         'تعذّرت قراءة النص الآن. ربما لا يزال هاتفك ينزّل ما يلزم لذلك، فاتصل بالإنترنت وأعد المحاولة بعد قليل.',
     },

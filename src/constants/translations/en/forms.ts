@@ -17,6 +17,12 @@ export const forms = {
   labelPlaceholder: 'Current job',
   asOfDate: 'Balance as of',
   dateBeforeStart: 'This date cannot be before the start date.',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   lineItems: {
     amount: 'Amount',
     limitReached: 'This list holds up to {{max}} lines. Combine some to add more.',

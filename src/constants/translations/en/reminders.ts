@@ -18,10 +18,12 @@ export const reminders = {
   dueToday: 'Due today',
   daysLeft_one: '{{formattedCount}} day left',
   daysLeft_other: '{{formattedCount}} days left',
+  daysExpired_one: '{{formattedCount}} day overdue',
+  daysExpired_other: '{{formattedCount}} days overdue',
   daysOverdue_one: '{{formattedCount}} day overdue',
   daysOverdue_other: '{{formattedCount}} days overdue',
   shortValidity:
-    'Too little time will be left to renew the residency (over {{dayCount}} days needed). Renew this first.',
+    'Renew this passport first. It needs over {{dayCount}} days left when you renew the residency.',
   list: {
     emptyTitle: 'Never miss a renewal',
     emptyMessage: 'Add an expiry date and get an alert well before it is due.',
@@ -72,7 +74,7 @@ export const reminders = {
     allPassedMessage: 'Every alert for this date has passed. The reminder stays in your list.',
   },
   renewal: {
-    action: 'Renewed? Set the new date',
+    action: 'Renewed it?',
     title: 'Renewed for how long?',
     message: 'Counted from {{date}}. If the new date differs, type it above.',
     extension: '+{{duration}}',
@@ -92,12 +94,6 @@ export const reminders = {
     message: '“{{title}}” and its alerts will be removed.',
     deleted: 'Reminder deleted',
   },
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you entered here has not been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
   missing: {
     title: 'This reminder is gone',
     message: 'It has been deleted, and it will not alert you again.',
@@ -109,7 +105,8 @@ export const reminders = {
       subtitle: 'Android pauses unused apps',
       message:
         'Android pauses an app that you have not opened for a few months, and its alerts stop.',
-      instruction: 'In the settings for Mustahaq, turn off “Pause app activity if unused”.',
+      instruction:
+        'In your phone’s settings for Mustahaq, turn off “Pause app activity if unused”.',
       footnote:
         'To be safe, Mustahaq also asks you to open it after {{dayCount}} days without a visit.',
     },
@@ -117,7 +114,7 @@ export const reminders = {
       title: 'Get alerts on time',
       subtitle: 'Allow alarms and reminders',
       message: 'Android can hold an alert back by up to an hour to save battery.',
-      instruction: 'In the settings for Mustahaq, open “Alarms & reminders” and allow it.',
+      instruction: 'In your phone’s settings for Mustahaq, open “Alarms & reminders” and allow it.',
       footnote: 'If your phone does not list it, alerts already arrive on time.',
     },
   },

@@ -112,7 +112,7 @@ export const results = {
     open: 'Compare with my employer',
     openSubtitle: 'See where their figures differ',
     title: 'Compared with your employer',
-    instructions: 'Enter your employer’s amount for any line. Leave the rest blank.',
+    instructions: 'Enter your employer’s amount for any line, or just the total at the end.',
     gratuityInstructions: 'Enter the gratuity that your employer gave you.',
     estimateHint: 'Estimate: {{amount}}',
     submit: 'Compare',
@@ -132,7 +132,7 @@ export const results = {
       deductsLess: 'Deducts {{amount}} less than the estimate',
       deductsMore: 'Deducts {{amount}} more than the estimate',
     },
-    commonTitle: 'Your employer may use a convention in common use',
+    commonTitle: 'Your employer may be using another common method',
     unsupportedTitle: 'Your employer’s method may not follow the 2021 law',
     causes: {
       annualDivisor:

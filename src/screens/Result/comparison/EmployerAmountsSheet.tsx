@@ -2,16 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
-import { AmountField } from '../../../components/fields/AmountField';
 import { SubmitButton } from '../../../components/fields/SubmitButton';
+import { IncrementalMount } from '../../../components/IncrementalMount';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { MAX_EMPLOYER_AMOUNT } from '../../../constants/limits';
 import type { EmployerAmounts } from '../../../domain/calculation';
-import { formatMoney } from '../../../domain/formatNumber';
 import type { ResultLine } from '../../../domain/summary/resultLines';
-import { useLanguage } from '../../../hooks/useLanguage';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { EmployerAmountField } from './EmployerAmountField';
 import {
   createEmployerAmountsSchema,
   toEmployerAmounts,
@@ -27,6 +25,9 @@ interface EmployerAmountsSheetProps {
   onClose: () => void;
 }
 
+/** Enough to fill the sheet, so that later batches do not change its height. */
+const FIELD_BATCH_SIZE = 6;
+
 /** Closing the sheet applies the typed amounts, and asks before it discards any. */
 export function EmployerAmountsSheet({
   lines,
@@ -35,7 +36,6 @@ export function EmployerAmountsSheet({
   onClose,
 }: EmployerAmountsSheetProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const [initialValues] = useState(() => toEmployerAmountsValues(lines, employerAmounts));
   const form = useValidatedForm(createEmployerAmountsSchema(t), initialValues);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -87,6 +87,7 @@ export function EmployerAmountsSheet({
     <Sheet
       title={t('results.comparison.open')}
       onClose={requestClose}
+      isLong={lines.length > 1}
       footer={
         <SubmitButton form={form} label={t('results.comparison.submit')} onSubmit={submitAmounts} />
       }
@@ -94,18 +95,17 @@ export function EmployerAmountsSheet({
       <Text variant="label" weight="regular" color="textMuted">
         {t(`results.comparison.${lines.length > 1 ? 'instructions' : 'gratuityInstructions'}`)}
       </Text>
-      {lines.map(({ id, label, amount }, index) => (
-        <AmountField
-          key={id}
-          control={form.control}
-          name={`amounts.${index}`}
-          label={label}
-          placeholder=""
-          hint={t('results.comparison.estimateHint', { amount: formatMoney(amount, language) })}
-          maxAmount={MAX_EMPLOYER_AMOUNT}
-          isLast={index === lines.length - 1}
-        />
-      ))}
+      <IncrementalMount initialCount={FIELD_BATCH_SIZE} batchSize={FIELD_BATCH_SIZE}>
+        {lines.map((line, index) => (
+          <EmployerAmountField
+            key={line.id}
+            form={form}
+            line={line}
+            index={index}
+            isLast={index === lines.length - 1}
+          />
+        ))}
+      </IncrementalMount>
     </Sheet>
   );
 }

@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { Text } from '../../../components/Text';
 import type { GratuityInputs } from '../../../domain/calculation';
-import { addDays, addMonths, getDateParts, getDayDifference } from '../../../domain/calendarDate';
+import { addMonths, getDayDifference } from '../../../domain/calendarDate';
 import type { GratuityMilestones } from '../../../domain/gratuityProjection';
 import { useTheme } from '../../../hooks/useTheme';
+import { ChartAxis } from './ChartAxis';
 import { ChartCurve } from './ChartCurve';
 import { CHART_HEIGHT, CHART_INSET, createChartGeometry } from './chartGeometry';
 
@@ -22,6 +22,9 @@ interface ProjectionChartProps {
 }
 
 const HANDLE_SIZE = 2 * CHART_INSET;
+const STYLES = StyleSheet.create({
+  handle: { width: HANDLE_SIZE, height: HANDLE_SIZE, pointerEvents: 'none' },
+});
 /** Time runs left to right in both languages. */
 const LEFT_TO_RIGHT = { direction: 'ltr' } as const;
 
@@ -69,51 +72,46 @@ export function ProjectionChart({
   );
 
   const { x, y } = geometry.getPoint(selectedDate);
-  const axisDates = [startDate, addDays(startDate, Math.round(dayCount / 2)), lastDate];
   return (
     <View style={LEFT_TO_RIGHT}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          // role="slider" gives VoiceOver no adjustable trait.
-          accessibilityRole="adjustable"
-          aria-label={t('projection.chartLabel')}
-          aria-valuemin={0}
-          aria-valuemax={dayCount}
-          aria-valuenow={getDayDifference(startDate, selectedDate)}
-          aria-valuetext={valueText}
-          accessibilityActions={accessibilityActions}
-          onAccessibilityAction={moveByMonth}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          style={{ height: CHART_HEIGHT }}
-        >
-          {width > 0 && (
-            <>
+      <View
+        accessible
+        // role="slider" gives VoiceOver no adjustable trait.
+        accessibilityRole="adjustable"
+        aria-label={t('projection.chartLabel')}
+        aria-valuemin={0}
+        aria-valuemax={dayCount}
+        aria-valuenow={getDayDifference(startDate, selectedDate)}
+        aria-valuetext={valueText}
+        accessibilityActions={accessibilityActions}
+        onAccessibilityAction={moveByMonth}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={{ height: CHART_HEIGHT }}
+      >
+        {/* The handle is outside, because a re-rendered detector updates its native handlers. */}
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View collapsable={false} style={tw`flex-1`}>
+            {width > 0 && (
               <ChartCurve inputs={inputs} geometry={geometry} lastDate={lastDate} width={width} />
-              <View
-                style={[
-                  tw`absolute rounded-full border-[3px] border-surface bg-primary`,
-                  {
-                    width: HANDLE_SIZE,
-                    height: HANDLE_SIZE,
-                    transform: [
-                      { translateX: x - HANDLE_SIZE / 2 },
-                      { translateY: y - HANDLE_SIZE / 2 },
-                    ],
-                  },
-                ]}
-              />
-            </>
-          )}
-        </View>
-      </GestureDetector>
-      <View aria-hidden style={tw`flex-row justify-between`}>
-        {axisDates.map((date) => (
-          <Text key={date} variant="tab" color="textMuted">
-            {getDateParts(date).year}
-          </Text>
-        ))}
+            )}
+          </View>
+        </GestureDetector>
+        {width > 0 && (
+          <View
+            style={[
+              tw`absolute rounded-full border-[3px] border-surface bg-primary`,
+              STYLES.handle,
+              {
+                transform: [
+                  { translateX: x - HANDLE_SIZE / 2 },
+                  { translateY: y - HANDLE_SIZE / 2 },
+                ],
+              },
+            ]}
+          />
+        )}
       </View>
+      <ChartAxis startDate={startDate} lastDate={lastDate} />
     </View>
   );
 }

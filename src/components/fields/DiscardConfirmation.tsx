@@ -1,22 +1,22 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useFormState, type Control } from 'react-hook-form';
+import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import type { ReminderFormValues } from './reminderFormSchema';
+import { ConfirmationSheet } from '../ConfirmationSheet';
 
-interface DiscardConfirmationProps {
-  control: Control<ReminderFormValues>;
+interface DiscardConfirmationProps<Values extends FieldValues> {
+  /** Optional inside a FormProvider. */
+  control?: Control<Values>;
   isEnabled: boolean;
 }
 
-/** Asks before the Close button, the iOS swipe or Android's back leaves an edited form. */
-export function DiscardConfirmation({
+/** Asks before the header's button, the iOS swipe or Android's back leaves an edited form. */
+export function DiscardConfirmation<Values extends FieldValues>({
   control,
   isEnabled,
-}: DiscardConfirmationProps): ReactElement | null {
+}: DiscardConfirmationProps<Values>): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control });
@@ -29,10 +29,10 @@ export function DiscardConfirmation({
 
   return (
     <ConfirmationSheet
-      title={t('reminders.discard.title')}
-      message={t('reminders.discard.message')}
-      confirmLabel={t('reminders.discard.confirm')}
-      cancelLabel={t('reminders.discard.cancel')}
+      title={t('forms.discard.title')}
+      message={t('forms.discard.message')}
+      confirmLabel={t('forms.discard.confirm')}
+      cancelLabel={t('forms.discard.cancel')}
       onConfirm={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);
