@@ -6,6 +6,7 @@ import { FlatList } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { TabHeader } from '../../components/TabHeader';
+import { LIST_RENDERING } from '../../constants/listRendering';
 import { findShortValidityPassportIds } from '../../domain/familyDocuments';
 import { sortRemindersByDueDate } from '../../domain/reminderDates';
 import { useReminders, useToday } from '../../hooks/storeSelectors';
@@ -17,11 +18,6 @@ import { RemindersEmptyState } from './RemindersEmptyState';
 import { RemindersNotices } from './RemindersNotices';
 import { useAddReminder } from './useAddReminder';
 import { usePersonFilter } from './usePersonFilter';
-
-/** One viewport on a tall phone. */
-const INITIAL_ROW_COUNT = 9;
-/** Viewports kept mounted, the visible one included. */
-const WINDOW_SIZE = 5;
 
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation();
@@ -59,8 +55,7 @@ export function RemindersScreen(): ReactElement {
         renderItem={({ item }) => (
           <ReminderRow reminder={item} hasShortValidity={shortValidityIds.has(item.id)} />
         )}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={WINDOW_SIZE}
+        {...LIST_RENDERING}
         contentContainerStyle={tw`grow px-5 pb-5 pt-1`}
         ListHeaderComponent={
           <>

@@ -6,17 +6,13 @@ import { DeleteCalculationSheet } from '../../components/DeleteCalculationSheet'
 import { Notice } from '../../components/Notice';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { TabHeader } from '../../components/TabHeader';
+import { LIST_RENDERING } from '../../constants/listRendering';
 import type { Calculation } from '../../domain/calculation';
 import { useCalculations, useIsPremium } from '../../hooks/storeSelectors';
 import { useTheme } from '../../hooks/useTheme';
 import { CalculationRow } from './CalculationRow';
 import { FreeCalculationCount } from './FreeCalculationCount';
 import { SavedEmptyState } from './SavedEmptyState';
-
-/** One viewport on a regular phone. The list renders further rows after it has appeared. */
-const ROW_BATCH_SIZE = 8;
-/** The viewports that stay mounted around the visible rows. The default is 21. */
-const WINDOW_SIZE = 5;
 
 export function SavedScreen(): ReactElement {
   const { t } = useTranslation();
@@ -46,9 +42,7 @@ export function SavedScreen(): ReactElement {
       <FlatList
         data={calculations}
         renderItem={renderRow}
-        initialNumToRender={ROW_BATCH_SIZE}
-        maxToRenderPerBatch={ROW_BATCH_SIZE}
-        windowSize={WINDOW_SIZE}
+        {...LIST_RENDERING}
         onScrollBeginDrag={() => setOpenRowId(null)}
         contentContainerStyle={tw`grow px-5 pb-2 pt-1`}
         ListHeaderComponentStyle={tw`pb-3`}
