@@ -1,16 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { openBackupScreen, pickFile } from '../backupScreen';
+import { confirmRestore, openBackupScreen, pickFile, saveBackup } from '../backupScreen';
 import { readFixture } from '../readFixture';
 import { openTab, pressControl } from '../renderApp';
 import { listSavedRows } from '../savedList';
 
 const BACKUP_TEXT = readFixture('version1/backup.json');
-
-async function saveBackup(services) {
-  await pressControl('Save a backup');
-  return services.files.sharedFiles[0];
-}
 
 async function readListsAndNotifications(services) {
   await openTab('Saved');
@@ -97,7 +92,7 @@ test.each([
 
     await pressControl('Backup and restore');
     await pickFile(services, resaveFile(content));
-    await pressControl('Restore data');
+    await confirmRestore();
     await pressControl('Back');
 
     expect(await readListsAndNotifications(services)).toEqual(expected);
@@ -116,11 +111,19 @@ describe('restoring', () => {
     expect(services.storage.entries).toEqual(entries);
   });
 
+  test('shows a spinner before it starts', async () => {
+    await pickFile(await openBackupScreen('premium'), BACKUP_TEXT);
+
+    await pressControl('Restore data');
+
+    expect(screen.getByRole('button', { name: 'Restore data' })).toBeBusy();
+  });
+
   test('does not overwrite a reminder with the same id', async () => {
     const services = await openBackupScreen('premium');
     await pickFile(services, BACKUP_TEXT);
 
-    await pressControl('Restore data');
+    await confirmRestore();
 
     expect(readData(services, 'reminder:salary').dayOfMonth).toBe(28);
   });
@@ -130,7 +133,7 @@ describe('restoring', () => {
     const expectedInputs = readData(services, 'rememberedInputs');
     await pickFile(services, BACKUP_TEXT);
 
-    await pressControl('Restore data');
+    await confirmRestore();
 
     expect(readData(services, 'rememberedInputs')).toEqual(expectedInputs);
   });
@@ -138,7 +141,7 @@ describe('restoring', () => {
   test('the same file again has nothing to add', async () => {
     const services = await openBackupScreen('premiumWithoutData');
     await pickFile(services, BACKUP_TEXT);
-    await pressControl('Restore data');
+    await confirmRestore();
 
     await pickFile(services, BACKUP_TEXT);
 
@@ -149,7 +152,7 @@ describe('restoring', () => {
     const services = await openBackupScreen('premiumWithoutData');
     await pickFile(services, BACKUP_TEXT);
 
-    await pressControl('Restore data');
+    await confirmRestore();
 
     expect(services.scheduler.permission.promptCount).toBe(1);
   });
@@ -159,7 +162,7 @@ describe('restoring', () => {
     await pickFile(services, BACKUP_TEXT);
     services.storage.shouldFailWrites = true;
 
-    await pressControl('Restore data');
+    await confirmRestore();
 
     expect(screen.getByText(/could not store this change/)).toBeOnTheScreen();
     expect(screen.getByText('8 new')).toBeOnTheScreen();

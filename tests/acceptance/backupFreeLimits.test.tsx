@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openBackupScreen, pickFile } from '../backupScreen';
+import { confirmRestore, openBackupScreen, pickFile } from '../backupScreen';
 import { readFixture } from '../readFixture';
 import { openTab, pressControl, restartApp } from '../renderApp';
 
@@ -26,7 +26,7 @@ test('the preview says what the free limits leave out', async () => {
 test('a free user restores the newest calculation and the three soonest reminders', async () => {
   const services = await openFreePreview();
 
-  await pressControl('Restore data');
+  await confirmRestore();
 
   expect(listRecordKeys(services)).toEqual([
     'calculation:gratuity',
@@ -38,14 +38,14 @@ test('a free user restores the newest calculation and the three soonest reminder
 
 test('a later restore with Premium adds the rest', async () => {
   const services = await openFreePreview();
-  await pressControl('Restore data');
+  await confirmRestore();
   services.billing.ownedPlanId = 'lifetime';
   await restartApp(services);
   await openTab('Settings');
   await pressControl('Backup and restore');
   await pickFile(services, BACKUP_TEXT);
 
-  await pressControl('Restore data');
+  await confirmRestore();
 
   expect(listRecordKeys(services)).toHaveLength(13);
 });
@@ -70,7 +70,7 @@ test('the preview is unchanged after the Paywall is closed', async () => {
 
 test('after a partial restore, Restore purchases offers the rest from the same preview', async () => {
   const services = await openFreePreview();
-  await pressControl('Restore data');
+  await confirmRestore();
   services.billing.ownedPlanId = 'lifetime';
 
   await pressControl('Restore purchases');

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { confirmRestore } from '../backupScreen';
 import { getGratuityCard } from '../formActions';
 import { readFixture } from '../readFixture';
 import { openTab, pressControl, renderApp } from '../renderApp';
@@ -28,7 +29,7 @@ async function restoreBackupFile() {
   await openTab('Settings');
   await pressControl('Backup and restore');
   await pressControl('Restore from a file');
-  await pressControl('Restore data');
+  await confirmRestore();
   await pressControl('Back');
 }
 

@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -19,6 +19,7 @@ import { useIsStacked } from '../../hooks/useIsStacked';
 import { useServices } from '../../hooks/useServices';
 import { BackupSummaryCard } from './BackupSummaryCard';
 import type { BackupPicker } from './useBackupPicker';
+import { useBusyAction } from './useBusyAction';
 import { useUserData } from './useUserData';
 
 export function BackupOverview({ picker }: { picker: BackupPicker }): ReactElement {
@@ -31,19 +32,17 @@ export function BackupOverview({ picker }: { picker: BackupPicker }): ReactEleme
   const unreadableCount =
     useCalculations((state) => state.unreadableCount) +
     useReminders((state) => state.unreadableCount);
-  const [isSharing, setIsSharing] = useState(false);
+  const { isBusy: isSharing, runAction } = useBusyAction();
   const hasData =
     data.calculations.length > 0 || data.reminders.length > 0 || hasRememberedInputs(data);
 
   // No confirmation follows: the share sheet does not report whether the file was saved.
   async function shareBackup(): Promise<void> {
-    setIsSharing(true);
     const createdAt = clock.getCurrentTime().toISOString();
     const text = serializeBackup({ ...data, createdAt }, t('backup.salaryNotice'));
     await files
       .shareJson(text, getBackupFileName(today))
       .catch(() => showError(t('backup.saveFailed')));
-    setIsSharing(false);
   }
 
   function getCaption(): string | undefined {
@@ -72,7 +71,7 @@ export function BackupOverview({ picker }: { picker: BackupPicker }): ReactEleme
               label={t('backup.save')}
               icon={Share}
               isBusy={isSharing}
-              onPress={shareBackup}
+              onPress={() => void runAction(shareBackup)}
             />
           )}
           {!isRestoreInContent && restoreButton}

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -26,6 +26,7 @@ import { restoreBackup } from '../../stores/restoreBackup';
 import { BackupSummaryCard } from './BackupSummaryCard';
 import { RestoreChanges } from './RestoreChanges';
 import { RestoreNotice } from './RestoreNotice';
+import { useBusyAction } from './useBusyAction';
 import { useUserData } from './useUserData';
 
 interface RestorePreviewProps {
@@ -43,7 +44,7 @@ export function RestorePreview({ backup, onClose }: RestorePreviewProps): ReactE
   const current = useUserData();
   const isPremium = useIsPremium();
   const today = useToday();
-  const [isRestoring, setIsRestoring] = useState(false);
+  const { isBusy: isRestoring, runAction } = useBusyAction();
   const plan = useMemo(
     () => planRestore(backup, current, { isPremium, today }),
     [backup, current, isPremium, today],
@@ -54,9 +55,7 @@ export function RestorePreview({ backup, onClose }: RestorePreviewProps): ReactE
   useAnnouncement(title);
 
   async function confirmRestore(): Promise<void> {
-    setIsRestoring(true);
     const result = await restoreBackup(stores, backup);
-    setIsRestoring(false);
     if (result.outcome !== 'saved') {
       showWriteError(result.outcome);
     } else if (hasExcludedRecords(result.plan)) {
@@ -85,7 +84,7 @@ export function RestorePreview({ backup, onClose }: RestorePreviewProps): ReactE
               <Button
                 label={t('backup.preview.restore')}
                 isBusy={isRestoring}
-                onPress={confirmRestore}
+                onPress={() => void runAction(confirmRestore)}
                 style={buttonStyle}
               />
             </>
