@@ -130,6 +130,18 @@ describe('stale values', () => {
     expect(screen.getByLabelText('Monthly allowances')).toHaveDisplayValue('');
   });
 
+  test('another job’s settlement does not keep the earlier job’s housing allowance', async () => {
+    await renderWithRememberedInputs({ ...ENDED_JOB, housing: 2_000 });
+    await openForm('settlement');
+    await submitCalculation({ 'Start date': '01/08/2024', 'Monthly allowances': '5000' });
+
+    await returnHome();
+    await openForm('net');
+
+    expect(screen.getByLabelText('Housing allowance')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Other allowances')).toHaveDisplayValue('5,000');
+  });
+
   test('returning to the remembered start date restores that job’s details', async () => {
     await renderWithRememberedInputs(ENDED_JOB);
     await openForm('gratuity');

@@ -13,7 +13,11 @@ import { FormScreen } from '../../components/FormScreen';
 import { Header } from '../../components/Header';
 import { IncrementalMount } from '../../components/IncrementalMount';
 import { normalizeName } from '../../domain/fieldText';
-import { splitAllowanceTotal, toRememberedEmployment } from '../../domain/rememberedInputs';
+import {
+  isOtherJob,
+  splitAllowanceTotal,
+  toRememberedEmployment,
+} from '../../domain/rememberedInputs';
 import { calculateSettlement } from '../../domain/settlement';
 import { useFormDefaults } from '../../hooks/useFormDefaults';
 import { useShowResult } from '../../hooks/useShowResult';
@@ -53,12 +57,15 @@ function SettlementForm({
 
   function showSettlement(values: SettlementFormValues): void {
     const inputs = toSettlementInputs(values);
+    const rememberedJob = isOtherJob(defaults.remembered, inputs.startDate)
+      ? {}
+      : defaults.remembered;
     showResult({
       estimate: { type: 'settlement', inputs, result: calculateSettlement(inputs) },
       label: normalizeName(values.label),
       inputsToRemember: {
         ...toRememberedEmployment(inputs, defaults.today, params?.inputs),
-        ...splitAllowanceTotal(defaults.remembered, inputs.monthlyAllowanceTotal),
+        ...splitAllowanceTotal(rememberedJob, inputs.monthlyAllowanceTotal),
       },
       reopenedStartDate: params?.inputs?.startDate,
       comparedCalculation: params?.comparedCalculation,
