@@ -50,7 +50,6 @@ const restrictedImports = [
     allowTypeImports: true,
     message: 'Import lucide-react-native/icons/<name>.',
   },
-  { name: 'date-fns', allowTypeImports: true, message: 'Import date-fns/<function>.' },
   { name: '@expo-google-fonts/readex-pro', message: 'Import one font weight by its path.' },
   { name: 'zustand/middleware', message: 'Persist through stores/persistence/recordRepository.' },
 ];

@@ -13,7 +13,6 @@ interface Icon {
 }
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../assets');
-const CORNER_RADIUS = MARK.viewBoxSize * 0.27;
 // A launcher shows the central 72 dp of an adaptive icon's 108 dp layers.
 const ADAPTIVE_SCALE = 72 / 108;
 
@@ -47,7 +46,7 @@ function buildSvg({ markScale, background, isMonochrome }: Icon): string {
   const size = MARK.viewBoxSize;
   const offset = (size * (1 - markScale)) / 2;
   const fill = background === 'none' ? 'none' : MARK.backgroundColor;
-  const cornerRadius = background === 'rounded' ? CORNER_RADIUS : 0;
+  const cornerRadius = background === 'rounded' ? MARK.cornerRadius : 0;
   const ringColor = isMonochrome ? MARK.checkColor : MARK.ringColor;
   return `
     <svg viewBox="0 0 ${size} ${size}" style="position: fixed; inset: 0">

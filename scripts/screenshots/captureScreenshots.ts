@@ -23,6 +23,9 @@ async function captureScreenshots(): Promise<void> {
     (name) => name === (values.device ?? name),
   );
   const jobs = states.flatMap((state) => deviceNames.map((deviceName) => ({ state, deviceName })));
+  if (jobs.length === 0) {
+    throw new Error(`No state matches device=${values.device} and prefixes=[${prefixes}].`);
+  }
 
   const buildDirectory = exportWebBuild('dev', `screenshots-${process.pid}`);
   const server = await serveDirectory(buildDirectory);

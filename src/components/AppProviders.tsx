@@ -7,8 +7,9 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 
 import { getDirection } from '../domain/language';
+import { getTheme } from '../hooks/getTheme';
 import { StoresContext } from '../hooks/useStores';
-import { getTheme, ThemeContext } from '../hooks/useTheme';
+import { ThemeContext } from '../hooks/useTheme';
 import type { Stores } from '../stores/createStores';
 import { LanguageProvider } from './LanguageProvider';
 

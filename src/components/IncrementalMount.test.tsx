@@ -25,18 +25,18 @@ function Row({ index, onRender }) {
 }
 
 test('mounts initialCount children, then batchSize more in each commit', () => {
-  const rowCounts = [];
+  const mountedCounts = [];
 
-  render(createList(6, (rowCount) => rowCounts.push(rowCount)));
+  render(createList(6, (mountedCount) => mountedCounts.push(mountedCount)));
 
-  expect(rowCounts).toEqual([1, 3, 5, 6]);
+  expect(mountedCounts).toEqual([1, 3, 5, 6]);
 });
 
 test('mounts children that are added after the last batch in one commit', () => {
   render(createList(3, () => undefined));
-  const rowCounts = [];
+  const mountedCounts = [];
 
-  screen.rerender(createList(9, (rowCount) => rowCounts.push(rowCount)));
+  screen.rerender(createList(9, (mountedCount) => mountedCounts.push(mountedCount)));
 
-  expect(rowCounts).toEqual([9]);
+  expect(mountedCounts).toEqual([9]);
 });

@@ -4,8 +4,6 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { MARK } from '../constants/mark';
 
-const CORNER_RADIUS = 0.27 * MARK.viewBoxSize;
-
 export function Logo({ size }: { size: number }): ReactElement {
   return (
     <View aria-hidden style={{ width: size, height: size }}>
@@ -13,7 +11,7 @@ export function Logo({ size }: { size: number }): ReactElement {
         <Rect
           width={MARK.viewBoxSize}
           height={MARK.viewBoxSize}
-          rx={CORNER_RADIUS}
+          rx={MARK.cornerRadius}
           fill={MARK.backgroundColor}
         />
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +15,7 @@ import { Touchable } from './Touchable';
 
 const APPEARANCES = {
   success: { icon: CircleCheck, background: 'bg-text', durationInMilliseconds: 2_500 },
+  information: { icon: Info, background: 'bg-text', durationInMilliseconds: 4_000 },
   error: { icon: CircleAlert, background: 'bg-error', durationInMilliseconds: 6_000 },
 };
 

@@ -4,6 +4,7 @@
  */
 export const MARK = {
   viewBoxSize: 100,
+  cornerRadius: 27,
   ringPath: 'M50 22A28 28 0 1 1 22 50',
   checkPath: 'M38 51L47 60L64 41',
   ringStrokeWidth: 9,

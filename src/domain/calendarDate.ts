@@ -15,8 +15,8 @@ export interface CalendarDuration {
 }
 
 export const MONTHS_PER_YEAR = 12;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 
-const MILLISECONDS_PER_DAY = 86_400_000;
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 function isLeapYear(year: number): boolean {

@@ -1,4 +1,5 @@
 import { OFFLINE_ENTITLEMENT_DAYS } from '../constants/limits';
+import { MILLISECONDS_PER_DAY } from './calendarDate';
 
 export const PLAN_IDS = ['monthly', 'yearly', 'lifetime'] as const;
 
@@ -17,8 +18,6 @@ export interface Entitlement extends StoreEntitlement {
   /** True once any answer was premium, which tells a lapsed user from a free one. */
   hasBeenPremium: boolean;
 }
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** A lastCheckedAt more than one day ahead of `now` means that the clock was set back. */
 export function isEntitlementActive(entitlement: Entitlement | null, now: Date): boolean {

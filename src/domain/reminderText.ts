@@ -22,7 +22,7 @@ export function getDisplayTitle(
   return isDefault ? getDefaultTitle(type, t) : title;
 }
 
-/** `daysLeft` is negative when overdue. In Arabic a document has expired, and another date has passed. */
+/** `daysLeft` is negative when overdue. `type` then selects the wording for a document or a date. */
 export function describeDaysLeft(type: ReminderType, daysLeft: number, t: TFunction): string {
   if (daysLeft === 0) return t('reminders.dueToday');
   const count = Math.abs(daysLeft);

@@ -6,6 +6,7 @@ import { useStores } from './useStores';
 export interface Feedback {
   /** A brief confirmation with a light haptic. */
   showSuccess(message: string): void;
+  showInformation(message: string): void;
   showError(message: string): void;
   showWriteError(outcome: 'writeFailed' | 'storageFull'): void;
 }
@@ -20,6 +21,7 @@ export function useFeedback(): Feedback {
         services.device.playSuccessHaptic();
         showToast({ message, tone: 'success' });
       },
+      showInformation: (message) => showToast({ message, tone: 'information' }),
       showError: (message) => showToast({ message, tone: 'error' }),
       showWriteError: (outcome) => showToast({ message: t(`errors.${outcome}`), tone: 'error' }),
     };

@@ -28,7 +28,7 @@ export function useOtherJobReset(defaults: FormDefaults | null): void {
         const jobValues = toRememberedEmploymentValues(job, today);
         for (const name of JOB_DETAIL_NAMES) {
           if (values[name] === jobValues[name] || getFieldState(name).isTouched) continue;
-          setValue(name, jobValues[name]);
+          setValue(name, jobValues[name], { shouldDirty: true });
         }
       },
     });

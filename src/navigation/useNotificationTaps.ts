@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useStores } from '../hooks/useStores';
 import type { RootStackParamList } from './routes';
 
-/** Opens the reminder of a tapped notification, or the list when that reminder is gone. */
+/** Opens the reminder of a tapped notification, if it still exists. Home switches to the list. */
 export function useNotificationTaps(
   navigation: NavigationContainerRef<RootStackParamList>,
   isEnabled: boolean,

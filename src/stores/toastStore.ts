@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export interface Toast {
   message: string;
-  tone: 'success' | 'error';
+  tone: 'success' | 'information' | 'error';
 }
 
 export interface ToastState {

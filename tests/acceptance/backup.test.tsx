@@ -1,8 +1,8 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { confirmRestore, openBackupScreen, pickFile, saveBackup } from '../backupScreen';
 import { readFixture } from '../readFixture';
-import { openTab, pressControl } from '../renderApp';
+import { advanceTime, openTab, pressControl, runAction } from '../renderApp';
 import { listSavedRows } from '../savedList';
 
 const BACKUP_TEXT = readFixture('version1/backup.json');
@@ -28,6 +28,19 @@ describe('saving a backup', () => {
     const { fileName } = await saveBackup(await openBackupScreen('premium'));
 
     expect(fileName).toBe('mustahaq-backup-2027-01-10.json');
+  });
+
+  test('shares once after a double tap', async () => {
+    const { files } = await openBackupScreen('premium');
+    const button = screen.getByRole('button', { name: 'Save a backup' });
+
+    await runAction(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await advanceTime(1_000);
+
+    expect(files.sharedFiles).toHaveLength(1);
   });
 
   test('includes neither the entitlement nor the settings', async () => {

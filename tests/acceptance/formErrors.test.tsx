@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
-import { ScrollView, TextInput, View } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, ScrollView, TextInput, View } from 'react-native';
 
 import { getCalculateButton, openForm, renderWithRememberedInputs } from '../formActions';
-import { fillFields, pressControl, renderApp } from '../renderApp';
+import { advanceTime, fillFields, pressControl, renderApp, typeText } from '../renderApp';
 
 const DIFFERING_BASES = { basicSalary: 15_000, housing: 6_000, other: 4_000, pensionOn: true };
 const QUESTION_TOP = 900;
@@ -51,3 +51,30 @@ test.each(['Calculate', 'Choose a pension salary'])(
     );
   },
 );
+
+describe('the screen reader', () => {
+  const { announceForAccessibility } = AccessibilityInfo;
+
+  test('speaks an error as it appears', async () => {
+    await renderApp();
+    await openForm('gratuity');
+
+    await typeText('Start date', '31022020');
+
+    expect(announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/does not exist/),
+    );
+  });
+
+  test('speaks no error on the keystroke that makes a field valid', async () => {
+    await renderApp();
+    await openForm('gratuity');
+    jest.mocked(announceForAccessibility).mockClear();
+
+    // Outside an asynchronous act, the new text renders before its validation ends, as on a phone.
+    fireEvent.changeText(screen.getByLabelText('Basic monthly salary'), '9');
+    await advanceTime(0);
+
+    expect(announceForAccessibility).not.toHaveBeenCalled();
+  });
+});

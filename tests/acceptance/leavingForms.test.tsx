@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   getGratuityCard,
@@ -8,7 +8,7 @@ import {
   SAMPLE_JOB,
   submitCalculation,
 } from '../formActions';
-import { fillFields, pressControl } from '../renderApp';
+import { fillFields, pressControl, runAction, typeText } from '../renderApp';
 
 async function editAndGoBack(type) {
   await renderWithRememberedInputs(SAMPLE_JOB);
@@ -61,4 +61,39 @@ test('leaving a form after its result does not ask', async () => {
   await returnHome();
 
   expect(getGratuityCard()).toBeOnTheScreen();
+});
+
+test('leaving a form that was edited after its result asks first', async () => {
+  await renderWithRememberedInputs(SAMPLE_JOB);
+  await openForm('settlement');
+  await submitCalculation();
+  await pressControl('Back');
+  await fillFields({ 'Basic monthly salary': '12,000' });
+
+  await pressControl('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a field that is reformatted as the result opens does not count as edited', async () => {
+  await renderWithRememberedInputs(SAMPLE_JOB);
+  await openForm('gratuity');
+  await typeText('Basic monthly salary', '12000');
+  const field = screen.getByLabelText('Basic monthly salary');
+  await submitCalculation();
+  await runAction(() => fireEvent(field, 'blur'));
+
+  await returnHome();
+
+  expect(getGratuityCard()).toBeOnTheScreen();
+});
+
+test('an end date shortcut counts as an edit', async () => {
+  await renderWithRememberedInputs(SAMPLE_JOB);
+  await openForm('gratuity');
+  await pressControl('In 30 days');
+
+  await pressControl('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

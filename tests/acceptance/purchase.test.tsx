@@ -91,7 +91,7 @@ describe('buying', () => {
       expect(screen.getByText(/The purchase did not go through/)).toBeOnTheScreen();
     });
 
-    test('the message leaves by itself, to make room for the plans', async () => {
+    test('the message is dismissed after its timeout', async () => {
       await buyInMode('refuse');
 
       await advanceTime(6_000);

@@ -42,6 +42,8 @@ function createRequestState(
     name: `paywall-${name}`,
     scenario: 'free',
     async navigate(app) {
+      // The ad follows the launch's store query, which must not see the changed store.
+      await app.waitForText('Sample ad');
       await openPaywall(app);
       await app.findControl(getBuyLabel(app));
       await app.changeFakes(changeFakes);

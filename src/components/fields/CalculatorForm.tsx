@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormBody } from '../FormBody';
-import { DiscardConfirmation } from './DiscardConfirmation';
 import { MissingAnswerMessage } from './MissingAnswerMessage';
 import { SubmitButton } from './SubmitButton';
+import { UncalculatedInputGuard } from './UncalculatedInputGuard';
 
 interface CalculatorFormProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;
@@ -35,10 +35,4 @@ export function CalculatorForm<Values extends FieldValues>({
       <UncalculatedInputGuard />
     </FormProvider>
   );
-}
-
-/** Once the user has seen a result, leaving the form is the normal way out and needs no question. */
-function UncalculatedInputGuard(): ReactElement {
-  const { isSubmitSuccessful } = useFormState();
-  return <DiscardConfirmation isEnabled={!isSubmitSuccessful} />;
 }

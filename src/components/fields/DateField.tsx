@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { normalizeDigits } from '../../domain/digits';
+import { readDateOrNull } from '../../domain/fieldText';
 import { formatLongDate, formatNumericDate } from '../../domain/formatDate';
-import { parseDate } from '../../domain/parseDate';
-import { getValueOrNull } from '../../domain/parseResult';
 import { useToday } from '../../hooks/storeSelectors';
 import { useLanguage } from '../../hooks/useLanguage';
 import { IconButton } from '../IconButton';
@@ -35,7 +34,7 @@ export function DateField<Values extends FieldValues>({
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { field } = useController({ control: form.control, name });
-  const date = getValueOrNull(parseDate(field.value));
+  const date = readDateOrNull(field.value);
   const dateInWords =
     date && [formatLongDate(date, language), describeDate?.(date)].filter(Boolean).join(' · ');
 

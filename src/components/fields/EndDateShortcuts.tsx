@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { NOTICE } from '../../constants/labourLaw';
 import { addDays } from '../../domain/calendarDate';
 import type { EmploymentValues } from '../../domain/employmentSchema';
 import { toDateText } from '../../domain/fieldText';
@@ -12,8 +13,8 @@ import { ChipGroup } from '../ChipGroup';
 
 const SHORTCUTS = [
   { labelKey: 'forms.today', dayCount: 0 },
-  { labelKey: 'forms.in30Days', dayCount: 30 },
-  { labelKey: 'forms.in90Days', dayCount: 90 },
+  { labelKey: 'forms.in30Days', dayCount: NOTICE.minDays },
+  { labelKey: 'forms.in90Days', dayCount: NOTICE.maxDays },
 ] as const;
 
 export function EndDateShortcuts(): ReactElement {
@@ -23,7 +24,7 @@ export function EndDateShortcuts(): ReactElement {
   const { setValue } = useFormContext<EmploymentValues>();
 
   function setEndDate(date: string): void {
-    setValue('endDate', toDateText(date), { shouldTouch: true });
+    setValue('endDate', toDateText(date), { shouldDirty: true, shouldTouch: true });
   }
 
   return (

@@ -13,7 +13,7 @@ import { renderBreakdown, renderComparison, renderNotice } from './pdfTables';
 const MARK_SIZE = MARK.viewBoxSize;
 
 const MARK_IMAGE = html`<svg width="24pt" height="24pt" viewBox="0 0 ${MARK_SIZE} ${MARK_SIZE}">
-  <rect width="100%" height="100%" rx="27%" fill="${MARK.backgroundColor}" />
+  <rect width="100%" height="100%" rx="${MARK.cornerRadius}" fill="${MARK.backgroundColor}" />
   <g fill="none" stroke-linecap="round" stroke-linejoin="round">
     <path d="${MARK.ringPath}" stroke="${MARK.ringColor}" stroke-width="${MARK.ringStrokeWidth}" />
     <path

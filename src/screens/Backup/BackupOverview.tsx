@@ -14,12 +14,12 @@ import { Screen } from '../../components/Screen';
 import { getBackupFileName, serializeBackup } from '../../domain/backupFile';
 import { hasRememberedInputs } from '../../domain/restorePlan';
 import { useCalculations, useReminders, useToday } from '../../hooks/storeSelectors';
+import { useBusyAction } from '../../hooks/useBusyAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useIsStacked } from '../../hooks/useIsStacked';
 import { useServices } from '../../hooks/useServices';
 import { BackupSummaryCard } from './BackupSummaryCard';
 import type { BackupPicker } from './useBackupPicker';
-import { useBusyAction } from './useBusyAction';
 import { useUserData } from './useUserData';
 
 export function BackupOverview({ picker }: { picker: BackupPicker }): ReactElement {

@@ -17,6 +17,7 @@ import {
 } from '../../domain/restorePlan';
 import { useIsPremium, useToday } from '../../hooks/storeSelectors';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBusyAction } from '../../hooks/useBusyAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useIsStacked } from '../../hooks/useIsStacked';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -26,7 +27,6 @@ import { restoreBackup } from '../../stores/restoreBackup';
 import { BackupSummaryCard } from './BackupSummaryCard';
 import { RestoreChanges } from './RestoreChanges';
 import { RestoreNotice } from './RestoreNotice';
-import { useBusyAction } from './useBusyAction';
 import { useUserData } from './useUserData';
 
 interface RestorePreviewProps {

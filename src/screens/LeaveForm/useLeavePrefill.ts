@@ -35,7 +35,7 @@ export function useLeavePrefill(
           if (text === prefilledTexts[name]) continue;
           const isEdited = getValues(name) !== prefilledTexts[name];
           prefilledTexts[name] = text;
-          if (!isEdited) setValue(name, text);
+          if (!isEdited) setValue(name, text, { shouldDirty: true });
         }
       },
     });

@@ -22,8 +22,8 @@ export function PensionSchemeField(): ReactElement {
 
   function chooseScheme(scheme: PensionScheme): void {
     field.onChange(scheme);
-    setValue('isSchemeChosen', true);
-    setValue('pensionRate', formatNumber(PENSION_SCHEME_RULES[scheme].rate));
+    setValue('isSchemeChosen', true, { shouldDirty: true });
+    setValue('pensionRate', formatNumber(PENSION_SCHEME_RULES[scheme].rate), { shouldDirty: true });
   }
 
   return (

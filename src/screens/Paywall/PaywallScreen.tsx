@@ -21,7 +21,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const { t } = useTranslation();
   const isStacked = useIsStacked();
   const { status: plansStatus, plans, isLoading, loadPlans } = usePlans();
-  const { status, buyPlan, restorePurchases } = useCheckout({ shouldToastFailures: isStacked });
+  const { status, buyPlan, restorePurchases } = useCheckout({ shouldToastOutcome: isStacked });
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>('yearly');
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
   const isUnavailable = plansStatus === 'offline' || plansStatus === 'noAnswer';

@@ -14,10 +14,10 @@ export interface Checkout {
 }
 
 /** The Paywall's store requests. It confirms and goes back once premium starts, by any route. */
-export function useCheckout({ shouldToastFailures }: { shouldToastFailures: boolean }): Checkout {
+export function useCheckout({ shouldToastOutcome }: { shouldToastOutcome: boolean }): Checkout {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showSuccess, showError } = useFeedback();
+  const { showSuccess, showInformation, showError } = useFeedback();
   const { status, buyPlan, restorePurchases } = usePurchases();
   const isPremium = useIsPremium();
   // goBack pops the top screen, which is not the Paywall after a notification opened a reminder.
@@ -40,11 +40,15 @@ export function useCheckout({ shouldToastFailures }: { shouldToastFailures: bool
     else if (outcome === 'failed') showError(t('premium.notices.failed'));
   }
 
+  function toastOutcome(outcome: PurchaseStatus | null): void {
+    if (outcome === 'nothingToRestore') showInformation(t('premium.notices.nothingToRestore'));
+    else if (outcome === 'failed' || outcome === 'unavailable')
+      showError(t(`premium.notices.${outcome}`));
+  }
+
   function reportOutcome(outcome: PurchaseStatus | null): void {
-    const hasFailed =
-      outcome === 'failed' || outcome === 'nothingToRestore' || outcome === 'unavailable';
     if (!navigation.isFocused()) reportLateOutcome(outcome);
-    else if (shouldToastFailures && hasFailed) showError(t(`premium.notices.${outcome}`));
+    else if (shouldToastOutcome) toastOutcome(outcome);
   }
 
   return {

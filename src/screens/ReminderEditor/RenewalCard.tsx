@@ -8,9 +8,8 @@ import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { FieldFrame } from '../../components/fields/FieldFrame';
 import { addYears } from '../../domain/calendarDate';
+import { readDateOrNull } from '../../domain/fieldText';
 import { formatLongDate } from '../../domain/formatDate';
-import { parseDate } from '../../domain/parseDate';
-import { getValueOrNull } from '../../domain/parseResult';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsStacked } from '../../hooks/useIsStacked';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -29,7 +28,7 @@ export function RenewalCard({ form, baseDate }: RenewalCardProps): ReactElement 
   const { tw } = useTheme();
   const language = useLanguage();
   const isStacked = useIsStacked();
-  const dueDate = getValueOrNull(parseDate(useWatch({ control: form.control, name: 'dueDate' })));
+  const dueDate = readDateOrNull(useWatch({ control: form.control, name: 'dueDate' }));
   const title = t('reminders.renewal.title');
   useAnnouncement(title);
   return (

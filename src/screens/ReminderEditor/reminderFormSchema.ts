@@ -4,10 +4,12 @@ import { array, number, object, string, type ObjectSchema } from 'yup';
 
 import { DEFAULT_OFFSETS } from '../../constants/reminders';
 import { createDateSchema, createNameSchema } from '../../domain/fieldSchemas';
-import { normalizeName } from '../../domain/fieldText';
-import { formatNumericDate } from '../../domain/formatDate';
-import { parseDate } from '../../domain/parseDate';
-import { getValidatedValue, getValueOrNull } from '../../domain/parseResult';
+import {
+  normalizeName,
+  readDateOrNull,
+  readValidatedDate,
+  toDateText,
+} from '../../domain/fieldText';
 import { REMINDER_TYPES, type Reminder, type ReminderType } from '../../domain/reminder';
 import type { ReminderSchedule } from '../../domain/reminderAlerts';
 import { getDefaultTitle, getDisplayTitle } from '../../domain/reminderText';
@@ -55,14 +57,14 @@ export function toReminderFormValues(fields: Partial<Reminder>, t: TFunction): R
     type,
     title: title ? getDisplayTitle({ type, title }, t) : getInitialTitle(type, t),
     person,
-    dueDate: dueDate ? formatNumericDate(dueDate) : '',
+    dueDate: toDateText(dueDate),
     dayOfMonth: dayOfMonth ?? DEFAULT_DAY_OF_MONTH,
     offsets: sortOffsets(offsets ?? DEFAULT_OFFSETS[type]),
   };
 }
 
 export function setDueDate(form: UseFormReturn<ReminderFormValues>, date: string): void {
-  form.setValue('dueDate', formatNumericDate(date), { shouldDirty: true });
+  form.setValue('dueDate', toDateText(date), { shouldDirty: true });
 }
 
 /** Null while the due date does not parse. */
@@ -72,7 +74,7 @@ export function toReminderSchedule({
   dayOfMonth,
 }: Pick<ReminderFormValues, 'type' | 'dueDate' | 'dayOfMonth'>): ReminderSchedule | null {
   if (type === 'salary') return { dueDate: null, dayOfMonth };
-  const date = getValueOrNull(parseDate(dueDate));
+  const date = readDateOrNull(dueDate);
   return date === null ? null : { dueDate: date, dayOfMonth: null };
 }
 
@@ -88,7 +90,7 @@ export function toReminderDraft(
     type,
     title: normalizeName(values.title) || getDefaultTitle(type, t),
     ...(person !== '' && { person }),
-    dueDate: type === 'salary' ? null : getValidatedValue(parseDate(values.dueDate)),
+    dueDate: type === 'salary' ? null : readValidatedDate(values.dueDate),
     dayOfMonth: type === 'salary' ? values.dayOfMonth : null,
     offsets,
   };

@@ -1,7 +1,7 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-
 import { toCalendarDate } from '../../domain/calendarDate';
 import type { Clock, Unsubscribe } from '../types';
+
+const MILLISECONDS_PER_MINUTE = 60_000;
 
 // One timer set for midnight would be wrong after a change of time zone or device time, so the
 // date is compared at the start of every minute.
@@ -10,7 +10,7 @@ function subscribeToMidnight(listener: () => void): Unsubscribe {
   let timer = scheduleDateCheck();
 
   function scheduleDateCheck(): ReturnType<typeof setTimeout> {
-    return setTimeout(checkDate, millisecondsInMinute - (Date.now() % millisecondsInMinute));
+    return setTimeout(checkDate, MILLISECONDS_PER_MINUTE - (Date.now() % MILLISECONDS_PER_MINUTE));
   }
 
   function checkDate(): void {

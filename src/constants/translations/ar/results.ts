@@ -131,8 +131,6 @@ export const results: TranslationOf<typeof english> = {
     updated: 'تم حفظ المقارنة',
     discardTitle: 'تجاهل هذه المبالغ؟',
     discardMessage: 'هذه المبالغ غير محفوظة، وستفقدها إذا أغلقت الآن.',
-    discard: 'تجاهل',
-    keepEditing: 'متابعة التعديل',
     estimate: 'التقدير',
     employer: 'صاحب العمل',
     differences: {

@@ -120,8 +120,6 @@ export const results = {
     updated: 'Comparison saved',
     discardTitle: 'Discard these amounts?',
     discardMessage: 'These amounts are not saved. If you close now, you lose them.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
     estimate: 'Estimate',
     employer: 'Employer',
     differences: {

@@ -65,16 +65,8 @@ export function EmployerAmountsSheet({
         onClose={resumeEditing}
         footer={
           <>
-            <Button
-              label={t('results.comparison.discard')}
-              variant="destructive"
-              onPress={onClose}
-            />
-            <Button
-              label={t('results.comparison.keepEditing')}
-              variant="plain"
-              onPress={resumeEditing}
-            />
+            <Button label={t('forms.discard.confirm')} variant="destructive" onPress={onClose} />
+            <Button label={t('forms.discard.cancel')} variant="plain" onPress={resumeEditing} />
           </>
         }
       >
