@@ -1,7 +1,7 @@
 import { advanceTime, openTab, pressControl, renderApp } from './renderApp';
 
 /** A backup or restore starts in the frame after its button shows a spinner. */
-const START_DELAY_IN_MILLISECONDS = 20;
+const START_DELAY_IN_MILLISECONDS = 40;
 
 export async function openBackupScreen(scenario) {
   const services = await renderApp({ scenario });

@@ -13,7 +13,7 @@ export const OUTPUT_DIRECTORY = 'screenshots';
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 /** Long enough for a sheet's fade and a theme change. */
 const SETTLE_TIME_IN_MILLISECONDS = 400;
-const MAX_EXTRA_HEIGHT = 6_000;
+const MAX_EXTRA_HEIGHT = 7_000;
 
 /** How much taller the window must be for the visible screen not to scroll. */
 function measureScrollOverflow(page: Page): Promise<number> {

@@ -7,8 +7,10 @@ interface BusyAction {
 }
 
 function waitForNextPaint(): Promise<void> {
-  // An animation frame callback runs before its frame is drawn, and the timeout after it.
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
+  // An animation frame callback runs before its frame is drawn, so the second follows a paint.
+  return new Promise((resolve) =>
+    requestAnimationFrame(() => requestAnimationFrame(() => resolve())),
+  );
 }
 
 /** For an action that starts with long synchronous work, which must not delay its spinner. */

@@ -9,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { keepNumbersWithUnits } from '../../domain/keepNumbersWithUnits';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { Text } from '../Text';
@@ -52,7 +53,7 @@ export function FieldFrame({
   return (
     <View ref={frameRef} collapsable={false} style={tw`gap-1.5`}>
       <Text variant="label">
-        {label}
+        {keepNumbersWithUnits(label)}
         {isOptional && (
           <Text variant="label" weight="regular" color="textMuted">
             {` ${t('common.optional')}`}

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -37,7 +37,9 @@ export function GratuityCard({ onPress }: { onPress: () => void }): ReactElement
   const language = useLanguage();
   const isStacked = useIsStacked();
   const isAmountHidden = useSettings((state) => state.settings.isHomeAmountHidden);
-  const status = getGratuityStatus(useRememberedInputs(), useToday());
+  // Deferred, so that Calculate does not wait for this hidden card.
+  const rememberedInputs = useDeferredValue(useRememberedInputs());
+  const status = getGratuityStatus(rememberedInputs, useToday());
   const description = status && describeGratuityStatus(status, { t, language, isAmountHidden });
   const title = t('calculationTypes.gratuity');
 

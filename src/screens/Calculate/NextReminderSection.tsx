@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListItem } from '../../components/ListItem';
@@ -13,7 +13,8 @@ export function NextReminderSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const reminders = useReminders((state) => state.reminders);
+  // Deferred, so that saving in the editor does not wait for this hidden section.
+  const reminders = useDeferredValue(useReminders((state) => state.reminders));
   const reminder = useMemo(() => findNextReminder(reminders, today), [reminders, today]);
   return (
     <Section title={t('home.nextReminder')}>

@@ -13,7 +13,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { isolateLeftToRight } from '../../domain/bidi';
 import type { ExpiryDates } from '../../domain/expiryDates';
-import { formatLongDate, formatNumericDate } from '../../domain/formatDate';
+import { formatLongDate, formatNumericDate, formatShortDate } from '../../domain/formatDate';
 import { useToday } from '../../hooks/storeSelectors';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsStacked } from '../../hooks/useIsStacked';
@@ -73,7 +73,8 @@ export function DateConfirmation({
         {candidateDates.map((date) => (
           <RadioCard
             key={date}
-            title={formatLongDate(date, language)}
+            // With large text, "20 September" is wider than the card.
+            title={(isStacked ? formatShortDate : formatLongDate)(date, language)}
             description={describeDate(date)}
             badge={date === expiryDate && <Badge label={t('scanner.likelyExpiry')} />}
             isSelected={date === selectedDate}

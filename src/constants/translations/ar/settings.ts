@@ -4,7 +4,7 @@ import type { TranslationOf } from '../translationOf';
 export const settings: TranslationOf<typeof english> = {
   preferences: 'التفضيلات',
   language: 'اللغة',
-  pensionRate: 'نسبة اشتراك المعاش الافتراضية',
+  pensionRate: 'نسبة اشتراك المعاش',
   pensionRateLabel: 'نسبة اشتراكك',
   pensionRateHint: 'يبدأ حساب صافي الراتب بهذه النسبة للمواطنين.',
   pensionRateSaved: 'تم حفظ النسبة',
