@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -23,7 +23,6 @@ export function EmploymentFields({
 }: EmploymentFieldsProps): ReactElement {
   const { t } = useTranslation();
   const form = useFormContext<EmploymentValues>();
-  const describeEndDate = useCallback(() => t('forms.lastDay'), [t]);
   useOtherJobReset(defaults);
   return (
     <>
@@ -40,7 +39,7 @@ export function EmploymentFields({
         name="endDate"
         label={t('forms.endDate')}
         hint={t('forms.endDateHint')}
-        describeDate={describeEndDate}
+        describeDate={() => t('forms.lastDay')}
       />
       <EndDateShortcuts />
       <DayCountField
