@@ -30,7 +30,8 @@ export function readPreviewOptions(query: string): PreviewOptions {
   return {
     scenario: readChoice(parameters, 'scenario', SCENARIO_NAMES),
     language: readChoice(parameters, 'language', LANGUAGES) ?? 'en',
-    platform: readChoice(parameters, 'platform', ['ios', 'android']) ?? 'android',
+    // The dev server answers a `platform` parameter with a phone's manifest instead of the page.
+    platform: readChoice(parameters, 'os', ['ios', 'android']) ?? 'android',
     now: today ? toLocalDate(today, FIXED_CLOCK_HOUR) : new Date(),
     isClockFixed: Boolean(today),
     textScale: Number(parameters.get('textScale') ?? 1),

@@ -78,7 +78,7 @@ export async function openPreviewPage(
   const query = new URLSearchParams({
     scenario,
     language,
-    platform,
+    os: platform,
     today,
     textScale: `${textScale}`,
   });
