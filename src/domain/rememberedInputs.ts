@@ -53,6 +53,14 @@ export function isOtherJob(remembered: RememberedInputs, startDate: string | und
   );
 }
 
+/** `remembered`, or nothing when `startDate` belongs to another job. */
+export function getRememberedForJob(
+  remembered: RememberedInputs,
+  startDate: string | undefined,
+): RememberedInputs {
+  return isOtherJob(remembered, startDate) ? {} : remembered;
+}
+
 /**
  * What to store for a calculation's `entered` values. Another job clears the details of the
  * previous one. A reopened calculation with a different start date stores nothing, so that looking

@@ -3,7 +3,7 @@ import { useFormContext } from 'react-hook-form';
 
 import { toRememberedEmploymentValues, type EmploymentValues } from '../domain/employmentSchema';
 import { readDateOrNull } from '../domain/fieldText';
-import { isOtherJob } from '../domain/rememberedInputs';
+import { getRememberedForJob } from '../domain/rememberedInputs';
 import type { FormDefaults } from './useFormDefaults';
 
 const JOB_DETAIL_NAMES = ['endDate', 'unpaidLeaveDays'] as const;
@@ -24,7 +24,7 @@ export function useOtherJobReset(defaults: FormDefaults | null): void {
       callback({ values }) {
         const startDate = readDateOrNull(values.startDate);
         if (!startDate) return;
-        const job = isOtherJob(remembered, startDate) ? {} : remembered;
+        const job = getRememberedForJob(remembered, startDate);
         const jobValues = toRememberedEmploymentValues(job, today);
         for (const name of JOB_DETAIL_NAMES) {
           if (values[name] === jobValues[name] || getFieldState(name).isTouched) continue;

@@ -1,11 +1,15 @@
 import { readDateOrNull, toDateText, toDayCountText } from '../../domain/fieldText';
-import { getPastEndDate, isOtherJob, type RememberedInputs } from '../../domain/rememberedInputs';
+import {
+  getPastEndDate,
+  getRememberedForJob,
+  type RememberedInputs,
+} from '../../domain/rememberedInputs';
 import type { FormDefaults } from '../../hooks/useFormDefaults';
 import { isPeriodAsked, type LeavePeriodValues } from './leavePeriod';
 
 /** Empty when `startDateText` is another job's. */
 function getJob(remembered: RememberedInputs, startDateText: string): RememberedInputs {
-  return isOtherJob(remembered, readDateOrNull(startDateText) ?? undefined) ? {} : remembered;
+  return getRememberedForJob(remembered, readDateOrNull(startDateText) ?? undefined);
 }
 
 /** Leave stops accruing on the last day of a job. */

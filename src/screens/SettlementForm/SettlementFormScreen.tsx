@@ -14,7 +14,7 @@ import { Header } from '../../components/Header';
 import { IncrementalMount } from '../../components/IncrementalMount';
 import { normalizeName } from '../../domain/fieldText';
 import {
-  isOtherJob,
+  getRememberedForJob,
   splitAllowanceTotal,
   toRememberedEmployment,
 } from '../../domain/rememberedInputs';
@@ -57,9 +57,7 @@ function SettlementForm({
 
   function showSettlement(values: SettlementFormValues): void {
     const inputs = toSettlementInputs(values);
-    const rememberedJob = isOtherJob(defaults.remembered, inputs.startDate)
-      ? {}
-      : defaults.remembered;
+    const rememberedJob = getRememberedForJob(defaults.remembered, inputs.startDate);
     showResult({
       estimate: { type: 'settlement', inputs, result: calculateSettlement(inputs) },
       label: normalizeName(values.label),

@@ -33,7 +33,7 @@ import {
 } from '../../domain/lineItemSchema';
 import { parseDayCount } from '../../domain/parseDayCount';
 import { getValueOrNull } from '../../domain/parseResult';
-import { getAllowanceTotal, isOtherJob } from '../../domain/rememberedInputs';
+import { getAllowanceTotal, getRememberedForJob } from '../../domain/rememberedInputs';
 import type { FormDefaults } from '../../hooks/useFormDefaults';
 
 export interface SettlementFormValues extends EmploymentValues, LineItemLists {
@@ -77,9 +77,9 @@ export function toSettlementFormValues(
   inputs?: GratuityInputs & Partial<SettlementInputs>,
   label?: string,
 ): SettlementFormValues {
-  const rememberedAllowanceTotal = isOtherJob(remembered, inputs?.startDate)
-    ? 0
-    : getAllowanceTotal(remembered);
+  const rememberedAllowanceTotal = getAllowanceTotal(
+    getRememberedForJob(remembered, inputs?.startDate),
+  );
   return {
     ...(inputs
       ? toEmploymentValues(inputs, label)
